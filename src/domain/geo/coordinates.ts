@@ -16,7 +16,8 @@ export function isValidCoordinates({ lat, lon }: Coordinates): boolean {
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const latSine = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
   const lonSine = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2);
-  const cosineProduct = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const cosineProduct =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   const haversine = latSine * latSine + cosineProduct * lonSine * lonSine;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }

@@ -1,7 +1,19 @@
 import type { Coordinates } from '../geo/coordinates';
 
 export const CATEGORIES = [
-  'Dining', 'Cafe', 'Bar', 'Park', 'Nature', 'Historic', 'Museum', 'Stadium', 'Arena', 'Ballpark', 'ConcertHall', 'Shop', 'Other',
+  'Dining',
+  'Cafe',
+  'Bar',
+  'Park',
+  'Nature',
+  'Historic',
+  'Museum',
+  'Stadium',
+  'Arena',
+  'Ballpark',
+  'ConcertHall',
+  'Shop',
+  'Other',
 ] as const;
 export type Category = (typeof CATEGORIES)[number];
 
@@ -44,8 +56,20 @@ export interface Place extends PlaceFields {
 /** Returns complete place fields, with defaults for those that `fields` omits. */
 export function createPlaceFields(fields: Coordinates & Partial<PlaceFields>): PlaceFields {
   return {
-    name: '', address: null, city: '', country: '', countryCode: '', category: 'Other', status: 'wishlist',
-    onBucketList: false, isPrivate: false, notes: '', tags: [], sourceUrl: null, externalId: null, isApproximate: false,
+    name: '',
+    address: null,
+    city: '',
+    country: '',
+    countryCode: '',
+    category: 'Other',
+    status: 'wishlist',
+    onBucketList: false,
+    isPrivate: false,
+    notes: '',
+    tags: [],
+    sourceUrl: null,
+    externalId: null,
+    isApproximate: false,
     ...fields,
   };
 }

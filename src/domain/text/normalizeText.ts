@@ -1,6 +1,15 @@
 /** Letters that Unicode decomposition does not reduce to a base letter. */
 const FOLDED_LETTERS: Record<string, string> = {
-  ł: 'l', ø: 'o', ß: 'ss', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ',
+  ł: 'l',
+  ø: 'o',
+  ß: 'ss',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  æ: 'ae',
+  œ: 'oe',
+  ı: 'i',
+  ς: 'σ',
 };
 
 /**
