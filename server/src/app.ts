@@ -1,0 +1,29 @@
+import { bodyLimit } from 'hono/body-limit';
+import type { Dependencies } from './dependencies.js';
+import { ApiError, createErrorHandler } from './http/errors.js';
+import { createRequestLogMiddleware } from './http/middleware.js';
+import { createRouter } from './http/router.js';
+import { MAX_BODY_MEGABYTES } from './limits.js';
+import { createHealthRoutes } from './routes/health.js';
+
+function rejectLargeBody(): never {
+  throw new ApiError(413, 'body_too_large', `The request body exceeds ${MAX_BODY_MEGABYTES} MB`);
+}
+
+export function createApp(dependencies: Dependencies) {
+  const app = createRouter();
+  app.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  app.onError(createErrorHandler(dependencies.logger));
+  app.notFound((context) =>
+    context.json({ error: { code: 'not_found', message: 'No such route' } }, 404),
+  );
+  app.use(createRequestLogMiddleware(dependencies.logger));
+  app.use(bodyLimit({ maxSize: MAX_BODY_MEGABYTES * 1024 * 1024, onError: rejectLargeBody }));
+
+  app.route('/', createHealthRoutes(dependencies));
+
+  return app;
+}

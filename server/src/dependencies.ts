@@ -1,0 +1,39 @@
+import type { Logger } from 'pino';
+import type { ServerConfig } from './config.js';
+import { createDatabase, type Database } from './db/client.js';
+import { DEFAULT_RATE_LIMITS, type RateLimits } from './limits.js';
+import { createLogger } from './logger.js';
+import { createSmtpMailer, type Mailer } from './services/auth/mailer.js';
+import { createRateLimiters, type RateLimiters } from './services/rateLimiters.js';
+
+export interface Dependencies {
+  config: ServerConfig;
+  logger: Logger;
+  db: Database;
+  mailer: Mailer;
+  rateLimiters: RateLimiters;
+}
+
+/** Replacements that the development entry point and tests pass in. */
+export interface DependencyOverrides {
+  logger?: Logger;
+  mailer?: Mailer;
+  rateLimits?: Partial<RateLimits>;
+}
+
+/** Opens no connection and reads no file: every dependency does so on first use. */
+export function createDependencies(
+  config: ServerConfig,
+  overrides: DependencyOverrides = {},
+): Dependencies {
+  const logger = overrides.logger ?? createLogger(config.LOG_LEVEL);
+  const db = createDatabase(config.DATABASE_URL, logger);
+  const rateLimits = { ...DEFAULT_RATE_LIMITS, ...overrides.rateLimits };
+  return {
+    config,
+    logger,
+    db,
+    mailer: overrides.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    rateLimiters: createRateLimiters(db, rateLimits, config.AUTH_SECRET),
+  };
+}

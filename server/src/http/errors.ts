@@ -1,0 +1,44 @@
+import { z } from '@hono/zod-openapi';
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Logger } from 'pino';
+
+export const errorSchema = z
+  .object({ error: z.object({ code: z.string(), message: z.string() }) })
+  .openapi('ErrorResponse');
+
+/** An expected failure. Throw it from a handler or service; `code` is snake_case and stable. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: ContentfulStatusCode,
+    readonly code: string,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+/** Describes the first issue of `error` as "path: message". */
+export function formatValidationError(error: z.ZodError): string {
+  const [issue] = error.issues;
+  if (!issue) return 'Invalid input';
+  return issue.path.length > 0 ? `${issue.path.join('.')}: ${issue.message}` : issue.message;
+}
+
+function convertToApiError(error: Error, logger: Logger): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof HTTPException && error.status < 500) {
+    return new ApiError(error.status, 'invalid_request', error.message);
+  }
+  logger.error({ err: error }, 'Request failed');
+  return new ApiError(500, 'internal_error', 'Internal server error');
+}
+
+export function createErrorHandler(logger: Logger): ErrorHandler {
+  return (error, context) => {
+    const { status, code, message, headers } = convertToApiError(error, logger);
+    return context.json({ error: { code, message } }, status, headers);
+  };
+}

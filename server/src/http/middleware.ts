@@ -1,0 +1,51 @@
+import type { Context } from 'hono';
+import { createMiddleware } from 'hono/factory';
+import { routePath } from 'hono/route';
+import type { Logger } from 'pino';
+import type { Dependencies } from '../dependencies.js';
+import { findSession, type Session } from '../services/auth/sessions.js';
+import { ApiError } from './errors.js';
+
+interface SessionEnv {
+  Variables: { session: Session };
+}
+
+async function authenticateRequest(context: Context, { db }: Dependencies): Promise<Session> {
+  const token = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  const session = token && (await findSession(db, token));
+  if (!session) {
+    throw new ApiError(401, 'unauthorized', 'The bearer token is missing, expired or revoked');
+  }
+  return session;
+}
+
+/** Requires a session and exposes it as `context.var.session`. */
+export function createSessionMiddleware(dependencies: Dependencies) {
+  return createMiddleware<SessionEnv>(async (context, next) => {
+    context.set('session', await authenticateRequest(context, dependencies));
+    await next();
+  });
+}
+
+/** Requires a session and counts the request against the account's look-up limit. */
+export function createLookupMiddleware(dependencies: Dependencies) {
+  return createMiddleware(async (context, next) => {
+    const { userId } = await authenticateRequest(context, dependencies);
+    await dependencies.rateLimiters.lookupsPerAccount.consume(userId);
+    await next();
+  });
+}
+
+/** Logs one line per request, with the route pattern instead of the URL, which is client text. */
+export function createRequestLogMiddleware(logger: Logger) {
+  return createMiddleware(async (context, next) => {
+    const startTime = performance.now();
+    await next();
+    const { status } = context.res;
+    const durationMs = Math.round(performance.now() - startTime);
+    logger.info(
+      { method: context.req.method, route: routePath(context, -1), status, durationMs },
+      'Request',
+    );
+  });
+}

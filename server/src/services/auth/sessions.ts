@@ -1,0 +1,49 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { Database, QueryExecutor } from '../../db/client.js';
+import { sessions } from '../../db/schema/accounts.js';
+
+const TOKEN_BYTE_COUNT = 32;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+export interface Session {
+  id: string;
+  userId: string;
+}
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+function calculateExpiry(): Date {
+  return new Date(Date.now() + SESSION_LIFETIME_MS);
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(db: QueryExecutor, userId: string): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await db
+    .insert(sessions)
+    .values({ userId, tokenHash: hashToken(token), expiresAt: calculateExpiry() });
+  return token;
+}
+
+/** Returns the unexpired session of `token`, and extends its lifetime at most once a day. */
+export async function findSession(db: Database, token: string): Promise<Session | undefined> {
+  const [session] = await db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, hashToken(token)));
+  if (!session || session.expiresAt.getTime() <= Date.now()) return undefined;
+
+  const expiresAt = calculateExpiry();
+  if (expiresAt.getTime() - session.expiresAt.getTime() > DAY_MS) {
+    await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, session.id));
+  }
+  return { id: session.id, userId: session.userId };
+}
+
+export async function deleteSession(db: Database, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+}
