@@ -1,0 +1,35 @@
+import { parseAppleMapsLink } from './appleLink';
+import { findMapLink } from './findMapLink';
+import { parseGeoUri } from './geoUri';
+import { parseGoogleMapsLink } from './googleLink';
+import { createCoordinatesTarget, UNREADABLE, type ParsedMapLink } from './linkTarget';
+import { parseCoordinateText } from './locationText';
+
+export type { ParsedMapLink };
+
+export const MAX_SHARED_TEXT_LENGTH = 8_000;
+
+/**
+ * Parses the first Google Maps, Apple Maps or `geo:` link in `text`, or bare coordinates.
+ * Never throws and makes no request. Text over `MAX_SHARED_TEXT_LENGTH` is unreadable.
+ */
+export function parseMapLink(text: string): ParsedMapLink {
+  if (text.length > MAX_SHARED_TEXT_LENGTH) return UNREADABLE;
+
+  const link = findMapLink(text);
+  if (!link) {
+    const coordinates = parseCoordinateText(text.trim());
+    return coordinates ? createCoordinatesTarget(coordinates, null) : UNREADABLE;
+  }
+
+  switch (link.kind) {
+    case 'google':
+      return parseGoogleMapsLink(link.url);
+    case 'apple':
+      return parseAppleMapsLink(link.url);
+    case 'geo':
+      return parseGeoUri(link.url);
+    case 'short':
+      return { type: 'short_link', url: link.url.href };
+  }
+}
