@@ -1,0 +1,61 @@
+import type { Category } from '../model/place';
+
+/**
+ * Normalised words and two-word phrases that name a kind of place, in English, Spanish, Catalan,
+ * French, Italian, Portuguese, German, Dutch and a few other languages.
+ */
+export const CATEGORY_WORDS: Record<Exclude<Category, 'Other'>, string> = {
+  Dining: `restaurant, restaurante, ristorante, restauracja, ресторан, trattoria, osteria, pizzeria,
+    pizza, bistro, bistrot, brasserie, creperie, diner, dining, grill, steakhouse, kitchen, eatery,
+    deli, delicatessen, sushi, ramen, noodle, izakaya, taqueria, taco, tacos, tapas, burger, bbq,
+    barbecue, asador, parrilla, marisqueria, arroceria, meson, tasca, taverna, churrascaria,
+    gasthaus, gasthof, wirtshaus, imbiss, eetcafe, lokanta, kebab, food, eat, dinner, lunch, essen,
+    comer, sushi bar, noodle bar, oyster bar, tapas bar`,
+  Cafe: `cafe, caffe, caffetteria, cafeteria, coffee, coffeehouse, kaffee, kaffeehaus, koffie,
+    kawiarnia, kahve, кафе, espresso, roaster, roastery, starbucks, tea, teahouse, tearoom, bakery, bakeries,
+    boulangerie, patisserie, pasticceria, pasteleria, pastelaria, pasteis, panaderia, padaria,
+    backerei, konditorei, bakkerij, gelateria, heladeria, horchateria, churreria, brunch, breakfast,
+    coffee shop, coffee bar, espresso bar, tea shop, ice cream`,
+  Bar: `bar, pub, tavern, taberna, saloon, lounge, speakeasy, cocktail, cocteleria, brewery, brewing,
+    brewpub, taproom, cerveceria, cervejaria, birreria, brauhaus, biergarten, kneipe, weinbar,
+    enoteca, vinoteca, bodega, winery, nightclub, nightlife, drink, beer, wine, бар, beer garden`,
+  Park: `park, parc, parque, parco, parken, парк, garden, jardin, jardines, jardim, jardi, giardino,
+    giardini, garten, tuin, arboretum, playground, zoo`,
+  Nature: `nature, beach, beaches, playa, platja, plage, praia, spiaggia, cala, lake, lago, lac, laguna, loch,
+    waterfall, falls, cascada, cascade, cascata, wasserfall, mount, mountain, peak, pico, volcano,
+    volcan, glacier, canyon, gorge, forest, bosque, foret, wald, cave, cueva, grotte, grotta, cliff,
+    fjord, trail, trailhead, hike, hiking, viewpoint, lookout, mirador, miradouro, national park,
+    state park, parque nacional, parque natural, parc national, parc natural, parco nazionale,
+    nationalpark`,
+  Historic: `historic, history, castle, castillo, castell, castello, castelo, chateau, schloss, burg,
+    kasteel, zamek, palace, palacio, palazzo, palais, alcazar, fort, fortress, fortaleza, citadel,
+    cathedral, catedral, cathedrale, cattedrale, duomo, dom, basilica, basilique, church, churches, iglesia,
+    esglesia, igreja, eglise, chiesa, kirche, kerk, chapel, chapelle, abbey, abbaye, monastery,
+    monasterio, mosteiro, kloster, temple, templo, shrine, mosque, mezquita, synagogue, monument,
+    monumento, memorial, ruins, ruinas, tower, torre, torres, собор, замок`,
+  Museum: `museum, museo, museu, musee, musei, muzeum, muzesi, музеи, gallery, galleries, galerie, pinacoteca,
+    pinakothek, kunsthalle, planetarium, aquarium`,
+  Stadium: `stadium, stadion, estadio, estadi, stade, stadio, стадион`,
+  Arena: `arena, pavello, pabellon, palasport, fieldhouse`,
+  Ballpark: `ballpark, ball park, baseball, beisbol, baseball stadium`,
+  ConcertHall: `concert, concertgebouw, konzerthaus, philharmonie, philharmonic, symphony, opera,
+    oper, auditorium, auditorio, auditori, theatre, theater, teatro, teatre, театр, music hall,
+    la musica`,
+  Shop: `shop, shopping, store, boutique, mall, outlet, market, mercado, mercat, mercato, marche,
+    markt, bazaar, supermarket, tienda, loja, negozio, book, bookshop, bookstore, libreria,
+    librairie, livraria, buchhandlung`,
+};
+
+/** Endings of compound words, and of names in scripts that are written without spaces. */
+export const CATEGORY_SUFFIXES: [Category, RegExp][] = [
+  ['Museum', /(museum|museet|博物館|博物馆|美術館|美术馆|박물관|미술관)$/],
+  ['Stadium', /(stadion|スタジアム|体育场|경기장)$/],
+  ['Ballpark', /(球場|야구장)$/],
+  ['ConcertHall', /(theater|philharmonie|staatsoper|劇場|剧院)$/],
+  ['Historic', /(kirche|kerk|schloss|kloster|寺|神社|神宮|城|궁)$/],
+  ['Nature', /(foss|fjord|wasserfall|滝|湖)$/],
+  ['Park', /(park|garten|公園|公园|庭園|공원)$/],
+  ['Cafe', /(カフェ|珈琲|咖啡|카페)$/],
+  ['Dining', /(食堂|寿司|ラーメン|餐厅|餐廳|식당)$/],
+  ['Shop', /(markt|市場|市场|시장)$/],
+];
