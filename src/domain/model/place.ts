@@ -73,3 +73,12 @@ export function createPlaceFields(fields: Coordinates & Partial<PlaceFields>): P
     ...fields,
   };
 }
+
+/** Notes written on this device that an edit from another device replaced. */
+export interface PreviousNote {
+  id: number;
+  placeId: string;
+  notes: string;
+  /** ISO 8601 instant. */
+  replacedAt: string;
+}

@@ -42,3 +42,27 @@ export function createDeletion<Type extends RecordType>(
 ): RecordChange<Type> {
   return { type, id, record: null };
 }
+
+export type PartnerRecordType = 'place' | 'rankingEntry';
+
+export type RecordMaps<Type extends RecordType = RecordType> = {
+  readonly [T in Type]: ReadonlyMap<string, RecordByType[T]>;
+};
+
+/** What decides between two versions of one record. */
+export interface RecordVersion {
+  /** Epoch milliseconds. */
+  updatedAt: number;
+  /** Counts a place's privacy toggles; 0 for other record types. */
+  visibilityVersion: number;
+}
+
+/** A change made on this device. A restore passes the version that the record had in its backup. */
+export type LocalChange = RecordChange & { restoredVersion?: RecordVersion };
+
+/** A record, tombstone or retraction as a device stores it. */
+export type StoredRecord<Type extends RecordType = RecordType> = RecordChange<Type> &
+  RecordVersion & {
+    /** For a place, also after its deletion; false for other record types. */
+    isPrivate: boolean;
+  };

@@ -1,0 +1,149 @@
+import {
+  and,
+  count,
+  eq,
+  gt,
+  inArray,
+  isNotNull,
+  isNull,
+  not,
+  notExists,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import type { RecordType } from '../domain/model/records';
+import type { AppDatabase } from './database';
+import { parseRecordRow, type DeviceRecord } from './recordRepository';
+import { records } from './schema/records';
+import { outbox } from './schema/sync';
+
+export interface PendingRecord {
+  sequence: number;
+  stored: DeviceRecord;
+}
+
+export interface OutboxCounts {
+  pendingCount: number;
+  rejectedCount: number;
+}
+
+const parentPlaces = alias(records, 'parent_places');
+const isRecordOfOutboxRow = and(eq(records.type, outbox.type), eq(records.id, outbox.id));
+
+export function createOutboxRepository(database: AppDatabase) {
+  const hasNoPrivateParent = notExists(
+    database
+      .select({ id: parentPlaces.id })
+      .from(parentPlaces)
+      .where(
+        and(
+          eq(parentPlaces.type, 'place'),
+          inArray(parentPlaces.id, [records.parentPlaceId, records.secondParentPlaceId]),
+          eq(parentPlaces.isPrivate, true),
+        ),
+      ),
+  );
+  /**
+   * The one privacy filter of the outbox. It holds back a private place's dependent records, and the
+   * place itself unless it has been public, in which case it is pushed as a retraction.
+   */
+  const isPushable = and(
+    hasNoPrivateParent,
+    or(not(records.isPrivate), gt(records.visibilityVersion, 0)),
+  );
+
+  const isRowOfRecord = and(
+    eq(outbox.type, sql.placeholder('type')),
+    eq(outbox.id, sql.placeholder('id')),
+  );
+  const selectRow = database
+    .select({ sequence: outbox.sequence })
+    .from(outbox)
+    .where(isRowOfRecord)
+    .prepare();
+  const deleteRow = database.delete(outbox).where(isRowOfRecord).prepare();
+  const insertRow = database
+    .insert(outbox)
+    .values({ type: sql.placeholder('type'), id: sql.placeholder('id') })
+    .prepare();
+
+  function enqueueWhere(condition: SQL | undefined): void {
+    const keys = database
+      .select({ type: records.type, id: records.id })
+      .from(records)
+      .where(condition);
+    database.run(sql`insert or replace into ${outbox} (type, id) ${keys.getSQL()}`);
+  }
+
+  function countWhere(condition: SQL): number {
+    const row = database
+      .select({ rowCount: count() })
+      .from(outbox)
+      .innerJoin(records, isRecordOfOutboxRow)
+      .where(and(isPushable, condition))
+      .get();
+    return row?.rowCount ?? 0;
+  }
+
+  return {
+    enqueue(type: RecordType, id: string): void {
+      deleteRow.run({ type, id });
+      insertRow.run({ type, id });
+    },
+
+    /** Enqueues the ranking entry, visits and comparisons of a place. */
+    enqueueDependents(placeId: string): void {
+      enqueueWhere(
+        or(eq(records.parentPlaceId, placeId), eq(records.secondParentPlaceId, placeId)),
+      );
+    },
+
+    enqueueAll(): void {
+      enqueueWhere(undefined);
+    },
+
+    dequeue(type: RecordType, id: string): void {
+      deleteRow.run({ type, id });
+    },
+
+    isEnqueued(type: RecordType, id: string): boolean {
+      return selectRow.get({ type, id }) !== undefined;
+    },
+
+    /** Lists the oldest pushable records. */
+    listPending(limit: number): PendingRecord[] {
+      return database
+        .select({ sequence: outbox.sequence, row: records })
+        .from(outbox)
+        .innerJoin(records, isRecordOfOutboxRow)
+        .where(and(isPushable, isNull(outbox.rejectionMessage)))
+        .orderBy(outbox.sequence)
+        .limit(limit)
+        .all()
+        .map(({ sequence, row }) => ({ sequence, stored: parseRecordRow(row) }));
+    },
+
+    acknowledge(sequences: number[]): void {
+      database
+        .delete(outbox)
+        .where(
+          sql`${outbox.sequence} in (select value from json_each(${JSON.stringify(sequences)}))`,
+        )
+        .run();
+    },
+
+    reject(sequence: number, rejectionMessage: string): void {
+      database.update(outbox).set({ rejectionMessage }).where(eq(outbox.sequence, sequence)).run();
+    },
+
+    countRecords(): OutboxCounts {
+      return {
+        pendingCount: countWhere(isNull(outbox.rejectionMessage)),
+        rejectedCount: countWhere(isNotNull(outbox.rejectionMessage)),
+      };
+    },
+  };
+}

@@ -1,0 +1,70 @@
+import type { LocalChange, RecordChange } from '../domain/model/records';
+import type { DeviceRecord } from './recordRepository';
+import type { Repositories } from './repositories';
+
+type PlaceChange = Extract<LocalChange, { type: 'place' }>;
+
+/** `updatedAt` increases with each write to a record, also when the clock goes back. */
+function getNextUpdatedAt(
+  change: LocalChange,
+  previous: DeviceRecord | undefined,
+  now: number,
+): number {
+  return Math.max(change.restoredVersion?.updatedAt ?? now, (previous?.updatedAt ?? -1) + 1);
+}
+
+function isPrivateAfter({ record }: PlaceChange, previous: DeviceRecord | undefined): boolean {
+  // Only an edit of a live place publishes it; an undo or restore never overrides a retraction.
+  const isPrivateTombstone = previous?.record === null && previous.isPrivate;
+  return isPrivateTombstone || (record?.isPrivate ?? previous?.isPrivate ?? false);
+}
+
+function getNextPlace(
+  change: PlaceChange,
+  previous: DeviceRecord | undefined,
+  updatedAt: number,
+): DeviceRecord {
+  const isPrivate = isPrivateAfter(change, previous);
+  const isToggled = previous !== undefined && previous.isPrivate !== isPrivate;
+  const previousNotes = previous?.type === 'place' ? previous.record?.notes : undefined;
+  return {
+    type: 'place',
+    id: change.id,
+    record: change.record && { ...change.record, isPrivate },
+    updatedAt,
+    visibilityVersion: Math.max(
+      (previous?.visibilityVersion ?? 0) + (isToggled ? 1 : 0),
+      change.restoredVersion?.visibilityVersion ?? 0,
+    ),
+    isPrivate,
+    hasLocalNotes: change.record?.notes !== previousNotes || (previous?.hasLocalNotes ?? false),
+  };
+}
+
+/**
+ * Writes each change with its outbox row and returns the changes as stored. The caller provides the
+ * transaction. `deviceTime` is in epoch milliseconds.
+ */
+export function writeLocalChanges(
+  { records, outbox, syncState }: Repositories,
+  changes: readonly LocalChange[],
+  deviceTime: number,
+): RecordChange[] {
+  const now = deviceTime + syncState.getState().clockOffsetMs;
+
+  return changes.map((change) => {
+    const previous = records.findRecord(change.type, change.id);
+    const updatedAt = getNextUpdatedAt(change, previous, now);
+    const next: DeviceRecord =
+      change.type === 'place'
+        ? getNextPlace(change, previous, updatedAt)
+        : { ...change, updatedAt, visibilityVersion: 0, isPrivate: false, hasLocalNotes: false };
+    records.saveRecord(next);
+
+    const isEditOfPrivatePlace = previous?.isPrivate && next.isPrivate;
+    if (!isEditOfPrivatePlace) outbox.enqueue(next.type, next.id);
+    // A retraction erased the place's dependent records on the server.
+    if (previous?.isPrivate && !next.isPrivate) outbox.enqueueDependents(next.id);
+    return next;
+  });
+}

@@ -1,0 +1,9 @@
+export interface Account {
+  id: string;
+  email: string;
+  displayName: string;
+}
+
+export interface Partnership {
+  partner: Account | null;
+}
