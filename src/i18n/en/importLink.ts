@@ -1,0 +1,1 @@
+export const importLink = {} as const;

@@ -1,0 +1,4 @@
+/** Mounts each feature's background hook once, inside the store and navigation providers. */
+export function AppEffects() {
+  return null;
+}

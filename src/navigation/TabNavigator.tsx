@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components/Icon';
+import { useTheme } from '../contexts/ThemeContext';
+import { DateIdeasScreen } from '../screens/dates/DateIdeasScreen';
+import { JournalScreen } from '../screens/journal/JournalScreen';
+import { MapScreen } from '../screens/map/MapScreen';
+import { RankingsScreen } from '../screens/ranking/RankingsScreen';
+import { TripsScreen } from '../screens/trips/TripsScreen';
+import { spacing, typography } from '../styles/tokens';
+import type { TabParamList } from './routes';
+
+const TAB_BAR_HEIGHT = 58;
+const TAB_LABEL_FONT_SIZE = 11;
+
+const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
+  Map: { active: 'map', inactive: 'map-outline' },
+  Rankings: { active: 'trophy', inactive: 'trophy-outline' },
+  DateIdeas: { active: 'heart', inactive: 'heart-outline' },
+  Trips: { active: 'car', inactive: 'car-outline' },
+  Journal: { active: 'book', inactive: 'book-outline' },
+};
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`tabs.${route.name}`),
+        tabBarAccessibilityLabel: t(`tabs.${route.name}`),
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          ...typography.label,
+          fontSize: TAB_LABEL_FONT_SIZE,
+          fontWeight: 'normal',
+          marginHorizontal: -spacing.xs,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_ICONS[route.name][focused ? 'active' : 'inactive']}
+            color={focused ? 'primary' : 'textSecondary'}
+            size={24}
+          />
+        ),
+      })}
+    >
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Rankings" component={RankingsScreen} />
+      <Tab.Screen name="DateIdeas" component={DateIdeasScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
+      <Tab.Screen name="Journal" component={JournalScreen} />
+    </Tab.Navigator>
+  );
+}

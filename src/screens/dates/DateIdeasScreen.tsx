@@ -1,0 +1,5 @@
+import { Header } from '../../components/Header';
+
+export function DateIdeasScreen() {
+  return <Header title="DateIdeas" />;
+}

@@ -1,0 +1,5 @@
+import { Header } from '../../components/Header';
+
+export function MapScreen() {
+  return <Header title="Map" />;
+}
