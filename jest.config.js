@@ -10,6 +10,7 @@ const TRANSPILED_PACKAGES = [
   'immer',
   'react-redux',
   'fractional-indexing',
+  '@rapideditor/country-coder',
 ];
 
 module.exports = {
@@ -17,6 +18,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   testTimeout: 60_000,
 };
