@@ -1,0 +1,64 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistStore, type Persistor } from 'redux-persist';
+
+import type { Adapters } from '../adapters/types';
+import { createPublicApiClient, createSessionApiClient } from '../api/client';
+import { createRepositories } from '../db/repositories';
+import { createRootReducer } from './rootReducer';
+import { INITIAL_SESSION, sessionChanged } from './session/sessionSlice';
+import { createTokenStore } from './session/tokenStore';
+import type { ThunkDependencies } from './types';
+
+/** Opens the device database and resolves when the atlas, session and preferences are loaded. */
+export async function createAppStore(adapters: Adapters) {
+  const database = await adapters.openDatabase();
+  const repositories = createRepositories(database);
+  const { account, partnership } = repositories.syncState.getState();
+
+  const tokenStore = createTokenStore(adapters.secureStore);
+  // The iOS keychain outlives the app, so a token without an account is from an earlier install.
+  if (account) await tokenStore.loadToken();
+
+  const apiOptions = { baseUrl: adapters.apiBaseUrl };
+  const dependencies: ThunkDependencies = {
+    adapters,
+    database,
+    repositories,
+    tokenStore,
+    publicApi: createPublicApiClient(apiOptions),
+    api: createSessionApiClient(apiOptions, {
+      getToken: tokenStore.getToken,
+      onTokenRejected: () => store.dispatch(sessionChanged({ status: 'expired' })),
+    }),
+  };
+
+  const store = configureStore({
+    reducer: createRootReducer(adapters.preferenceStorage),
+    preloadedState: {
+      atlas: repositories.records.loadAtlas(),
+      partner: repositories.partner.loadAtlas(),
+      previousNotes: repositories.previousNotes.listNotes(),
+      session: {
+        ...INITIAL_SESSION,
+        account,
+        partnership,
+        status: tokenStore.getToken() ? 'signedIn' : 'signedOut',
+      },
+    },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both checks walk the whole atlas on each action, and the atlas is held in maps.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(createListenerMiddleware().middleware),
+  });
+
+  const persistor = await new Promise<Persistor>((resolve) => {
+    const started = persistStore(store, null, () => resolve(started));
+  });
+  adapters.connectivity.subscribe((isOnline) => store.dispatch(sessionChanged({ isOnline })));
+  return { store, persistor };
+}
+
+export type AppStore = Awaited<ReturnType<typeof createAppStore>>['store'];

@@ -1,0 +1,20 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { persistReducer, type Storage } from 'redux-persist';
+
+import { atlasReducer, partnerAtlasReducer } from './atlas/atlasReducer';
+import { previousNotesSlice } from './places/previousNotesSlice';
+import { preferencesSlice } from './preferences/preferencesSlice';
+import { sessionSlice } from './session/sessionSlice';
+
+export function createRootReducer(preferenceStorage: Storage) {
+  return combineReducers({
+    atlas: atlasReducer,
+    partner: partnerAtlasReducer,
+    previousNotes: previousNotesSlice.reducer,
+    session: sessionSlice.reducer,
+    preferences: persistReducer(
+      { key: 'preferences', storage: preferenceStorage, timeout: 0 },
+      preferencesSlice.reducer,
+    ),
+  });
+}
