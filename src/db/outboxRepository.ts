@@ -3,7 +3,6 @@ import {
   count,
   eq,
   gt,
-  inArray,
   isNotNull,
   isNull,
   not,
@@ -41,7 +40,7 @@ export function createOutboxRepository(database: AppDatabase) {
       .where(
         and(
           eq(parentPlaces.type, 'place'),
-          inArray(parentPlaces.id, [records.parentPlaceId, records.secondParentPlaceId]),
+          sql`${parentPlaces.id} in (${records.parentPlaceId}, ${records.secondParentPlaceId})`,
           eq(parentPlaces.isPrivate, true),
         ),
       ),
