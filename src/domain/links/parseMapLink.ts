@@ -1,5 +1,5 @@
 import { parseAppleMapsLink } from './appleLink';
-import { findMapLink } from './findMapLink';
+import { findMapLink, type MapLink } from './findMapLink';
 import { parseGeoUri } from './geoUri';
 import { parseGoogleMapsLink } from './googleLink';
 import { createCoordinatesTarget, UNREADABLE, type ParsedMapLink } from './linkTarget';
@@ -17,11 +17,13 @@ export function parseMapLink(text: string): ParsedMapLink {
   if (text.length > MAX_SHARED_TEXT_LENGTH) return UNREADABLE;
 
   const link = findMapLink(text);
-  if (!link) {
-    const coordinates = parseCoordinateText(text.trim());
-    return coordinates ? createCoordinatesTarget(coordinates, null) : UNREADABLE;
-  }
+  if (link) return parseFoundLink(link);
 
+  const coordinates = parseCoordinateText(text.trim());
+  return coordinates ? createCoordinatesTarget(coordinates, null) : UNREADABLE;
+}
+
+export function parseFoundLink(link: MapLink): ParsedMapLink {
   switch (link.kind) {
     case 'google':
       return parseGoogleMapsLink(link.url);

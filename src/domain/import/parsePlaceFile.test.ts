@@ -1,0 +1,146 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { strToU8, zipSync } from 'fflate';
+
+import { getDistanceKm } from '../geo/coordinates';
+import { BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from './limits';
+import { parsePlaceFile } from './parsePlaceFile';
+
+const FIXTURE_DIRECTORY = path.join(__dirname, 'fixtures');
+const FIXTURE_NAMES = readdirSync(FIXTURE_DIRECTORY).filter((name) => !name.includes('.expected.'));
+
+const readFixture = (name) => new Uint8Array(readFileSync(path.join(FIXTURE_DIRECTORY, name)));
+const readFixtureText = (name) => Buffer.from(readFixture(name)).toString();
+const readExpectedPlaces = (name) =>
+  JSON.parse(readFixtureText(`${path.parse(name).name}.expected.json`));
+const parseFixture = (name) => parsePlaceFile(name, readFixture(name));
+const parseText = (name, text) => parsePlaceFile(name, strToU8(text));
+
+test.each(FIXTURE_NAMES)('reads the places of %s', (name) => {
+  expect(parseFixture(name).places).toMatchObject(readExpectedPlaces(name));
+});
+
+test.each(FIXTURE_NAMES.filter((name) => !/\.(zip|kmz)$/.test(name)))(
+  'reads %s with a byte-order mark and CRLF',
+  (name) => {
+    const text = readFixtureText(name)
+      .replace(/^\ufeff?/, '\ufeff')
+      .replace(/\r?\n/g, '\r\n');
+    expect(parseText(name, text).places).toMatchObject(readExpectedPlaces(name));
+  },
+);
+
+test.each([
+  ['takeout-list-blank-row.csv', { rowIndex: 5, reason: 'notAPlace', name: 'Ten packing tips' }],
+  ['takeout-saved-places-new.json', { rowIndex: 4, reason: 'unidentified' }],
+  ['my-maps-layers.kml', { rowIndex: 2, reason: 'notAPoint', name: 'Promenade walk' }],
+  ['my-maps-network-link.kmz', { rowIndex: 0, reason: 'networkLink' }],
+])('reports the skipped row of %s', (name, expected) => {
+  expect(parseFixture(name).skippedRows).toMatchObject([expected]);
+});
+
+test.each([
+  ['takeout-list-blank-row.csv', ['takeout-list-blank-row']],
+  ['my-maps-address-only.kmz', ['museums']],
+  ['osmand-favorites.gpx', ['Iceland']],
+  ['mapstr-table.csv', ['Café', 'Venice']],
+  ['mapstr-export.zip', ['Café', 'To try']],
+])('reads the tags and list name of %s', (name, expected) => {
+  expect(parseFixture(name).places[0].tags).toEqual(expected);
+});
+
+test('derives an approximate location from a Google list row', () => {
+  const [{ approximateLocation }] = parseFixture('takeout-list-blank-row.csv').places;
+  expect(getDistanceKm(approximateLocation, { lat: 41.4145, lon: 2.1527 })).toBeLessThan(2);
+});
+
+test('reads a Google list whose headers are in an unknown language', () => {
+  const text =
+    'Otsikko,Muistiinpano,URL-osoite\nSauna,Hyvä,"https://www.google.com/maps/search/60.1,24.9"';
+  expect(parseText('Helsinki.csv', text).places).toMatchObject([
+    { name: 'Sauna', notes: 'Hyvä', lat: 60.1 },
+  ]);
+});
+
+test('reads every place file of a Takeout archive and ignores the others', () => {
+  const archive = zipSync({
+    'Takeout/Saved/Want to go.csv': readFixture('takeout-list-blank-row.csv'),
+    'Takeout/My Maps/Vienna.kmz': readFixture('my-maps-address-only.kmz'),
+    'Takeout/Maps/Settings.json': strToU8('{"units":"km"}'),
+    'Takeout/archive_browser.html': strToU8('<html>'),
+  });
+  const { places } = parsePlaceFile('takeout.zip', archive);
+  expect(places.map((place) => place.tags[0])).toEqual([
+    ...Array(3).fill('Want to go'),
+    ...['museums', 'museums', undefined],
+  ]);
+});
+
+describe('spreadsheets', () => {
+  test.each([
+    ['semicolons and decimal commas', 'Name;Latitude;Longitude\nLouvre;48,86;-2,5'],
+    ['tabs and other header case', 'NAME\tLAT\tlng\nLouvre\t48.86\t-2.5'],
+    ['title rows and empty rows', 'Places\nParis, 2026\n\nname,lat,lon\n,,\nLouvre,48.86,-2.5\n\n'],
+    ['one coordinates column', 'Place,Coordinates\nLouvre,"48.86, -2.5"'],
+    ['hemisphere letters', 'Name,Lat (°),Long (°)\nLouvre,48.86 N,2°30′W'],
+    ['a WKT column', 'WKT,name\n"POINT (-2.5 48.86)",Louvre'],
+    ['German headers', 'Name;Breitengrad;Längengrad\nLouvre;48,86;−2,5'],
+  ])('reads %s', (_, text) => {
+    expect(parseText('places.csv', text)).toMatchObject({
+      places: [{ name: 'Louvre', lat: 48.86, lon: -2.5 }],
+      skippedRows: [],
+    });
+  });
+
+  test.each(['0,0', 'n/a,n/a', ','])('treats the coordinates "%s" as missing', (cells) => {
+    expect(parseText('a.csv', `name,lat,lon\nLouvre,${cells}`).places).toMatchObject([
+      { lat: null, lon: null },
+    ]);
+  });
+
+  test.each([
+    ['invalidCoordinates', 'Louvre,139.7,35.6'],
+    ['invalidCoordinates', 'Louvre,48.86,'],
+    ['invalidCoordinates', 'Louvre,48.860.611,2.3'],
+    ['extraCells', 'Louvre,48,86,2,33,Mona Lisa'],
+    ['notesTooLong', `Louvre,1,1,${'x'.repeat(10_001)}`],
+    ['tooManyTags', `Louvre,1,1,,${[...Array(21).keys()].join('#')}`],
+  ])('skips a row with %s', (reason, row) => {
+    expect(parseText('a.csv', `name,lat,lon,notes,tags\n${row}`)).toMatchObject({
+      places: [],
+      skippedRows: [{ rowIndex: 1, reason }],
+    });
+  });
+
+  test('shortens a long name and keeps it whole in the notes', () => {
+    const name = 'x'.repeat(130);
+    const [place] = parseText('a.csv', `name,lat,lon\n${name},1,1`).places;
+    expect(place).toMatchObject({ name: `${'x'.repeat(119)}…`, notes: name });
+  });
+});
+
+describe('refused files', () => {
+  const oversizedBytes = new Uint8Array(MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE + 1);
+  const truncate = (name) => readFixture(name).slice(0, -60);
+
+  test.each([
+    ['empty', 'a.csv', () => strToU8(' \n')],
+    ['tooLarge', 'a.csv', () => oversizedBytes],
+    ['tooLarge', 'a.zip', () => zipSync({ 'a.csv': oversizedBytes }, { level: 1 })],
+    ['tooManyRows', 'a.csv', () => strToU8(`name\n${'A\n'.repeat(MAX_ROW_COUNT + 1)}`)],
+    ['missingColumns', 'a.csv', () => strToU8('amount,currency\n1,EUR')],
+    ['encoding', 'a.csv', () => Buffer.from('name\nCafé Sperl', 'latin1')],
+    ['unsupported', 'photo.jpg', () => Uint8Array.of(0xff, 0xd8, 0xff)],
+    ['unsupported', 'page.html', () => strToU8('<html><body></body></html>')],
+    ['unsupported', 'photos.zip', () => zipSync({ 'a.png': strToU8('x') })],
+    ['spreadsheet', 'a.xlsx', () => zipSync({ 'xl/workbook.xml': strToU8('<a/>') })],
+    ['damaged', 'a.csv', () => strToU8('name,notes\nLouvre,"Mona')],
+    ['damaged', 'a.kml', () => truncate('my-maps-layers.kml')],
+    ['damaged', 'a.gpx', () => strToU8('<gpx><wpt lat="1" lon="1"><name>A</wpt></gpx>')],
+    ['damaged', 'a.json', () => truncate('mapstr-points.geojson')],
+    ['damaged', 'a.zip', () => truncate('mapstr-export.zip')],
+  ])('throws %s for %s', (code, name, createBytes) => {
+    expect(() => parsePlaceFile(name, createBytes())).toThrow(expect.objectContaining({ code }));
+  });
+});

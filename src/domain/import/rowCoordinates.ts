@@ -1,0 +1,53 @@
+import { isValidCoordinates, type Coordinates } from '../geo/coordinates';
+import { parseCoordinateText, parseDmsAngle } from '../links/locationText';
+import type { RowValues } from './columns';
+
+const NUMBER = String.raw`[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?`;
+const NUMBER_PATTERN = new RegExp(`^${NUMBER}$`, 'i');
+const PAIR_PATTERN = /^\(?([+-]?\d+[.,]\d+)(?:\s*[,;/]\s*|\s+)([+-]?\d+[.,]\d+)\)?$/;
+const WKT_POINT_PATTERN = /^POINT\s*Z?\s*\(\s*([^\s)]+)\s+([^\s)]+)/i;
+const WKT_SHAPE_PATTERN = /^(MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/i;
+/** A cell such as "n/a" or "-" stands for a missing value. */
+const DIGIT_PATTERN = /\d/;
+
+/** Returns NaN for text that is not an angle. A comma is always decimal: no angle has thousands. */
+function parseAngle(cell = ''): number {
+  const text = cell.replace('−', '-').replace(/^'|°$/g, '').replace(',', '.');
+  if (NUMBER_PATTERN.test(text)) return Number(text);
+  return parseDmsAngle(text.replace(/^([\d.]+)\s*([NSEW])$/i, '$1°$2')) ?? NaN;
+}
+
+function parsePair(text: string): Coordinates | null {
+  const point = WKT_POINT_PATTERN.exec(text);
+  if (point) return { lat: parseAngle(point[2]), lon: parseAngle(point[1]) };
+  const pair = PAIR_PATTERN.exec(text.replaceAll('−', '-'));
+  return pair ? { lat: parseAngle(pair[1]), lon: parseAngle(pair[2]) } : parseCoordinateText(text);
+}
+
+function findCoordinates({ lat, lon, coordinates, location }: RowValues): Coordinates | null {
+  if (DIGIT_PATTERN.test(`${lat}${lon}`)) return { lat: parseAngle(lat), lon: parseAngle(lon) };
+  if (coordinates && DIGIT_PATTERN.test(coordinates)) {
+    return parsePair(coordinates) ?? { lat: NaN, lon: NaN };
+  }
+  return location ? parsePair(location) : null;
+}
+
+/** Exporters write 0,0 for a missing location. */
+export function isNullIsland({ lat, lon }: Coordinates): boolean {
+  return lat === 0 && lon === 0;
+}
+
+/** Returns the row's coordinates, null when it has none, or the reason to skip it. */
+export function readCoordinates(
+  values: RowValues,
+): Coordinates | null | 'invalidCoordinates' | 'notAPoint' {
+  if (WKT_SHAPE_PATTERN.test(values.coordinates ?? '')) return 'notAPoint';
+  const coordinates = findCoordinates(values);
+  if (!coordinates || isNullIsland(coordinates)) return null;
+  return isValidCoordinates(coordinates) ? coordinates : 'invalidCoordinates';
+}
+
+/** A "Location" column holds coordinates, a link or an address. Returns it for the last case. */
+export function readLocationAddress({ location }: RowValues): string | undefined {
+  return location && !parsePair(location) && !/^https?:/i.test(location) ? location : undefined;
+}
