@@ -6,6 +6,7 @@ import { startServer } from '../src/server.js';
 import { registerShutdownHandlers } from '../src/shutdown.js';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './database.js';
 import { loadPlaceData } from './placeData.js';
+import { sampleLinkTransport } from './sampleLinks.js';
 
 const config = readServerConfig({
   DATABASE_URL: DEFAULT_DATABASE_URL,
@@ -15,7 +16,7 @@ const config = readServerConfig({
   ...process.env,
 });
 await createDatabaseIfMissing(config.DATABASE_URL);
-const dependencies = createDependencies(config);
+const dependencies = createDependencies(config, { linkTransport: sampleLinkTransport });
 await applyMigrations(dependencies.db);
 const server = await startServer(createApp(dependencies), dependencies);
 registerShutdownHandlers(server, dependencies.logger);

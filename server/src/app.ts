@@ -4,6 +4,7 @@ import { ApiError, createErrorHandler } from './http/errors.js';
 import { createRequestLogMiddleware } from './http/middleware.js';
 import { createRouter } from './http/router.js';
 import { MAX_BODY_MEGABYTES } from './limits.js';
+import { createExpandRoutes } from './routes/expand.js';
 import { createHealthRoutes } from './routes/health.js';
 
 function rejectLargeBody(): never {
@@ -24,6 +25,7 @@ export function createApp(dependencies: Dependencies) {
   app.use(bodyLimit({ maxSize: MAX_BODY_MEGABYTES * 1024 * 1024, onError: rejectLargeBody }));
 
   app.route('/', createHealthRoutes(dependencies));
+  app.route('/', createExpandRoutes(dependencies));
 
   return app;
 }

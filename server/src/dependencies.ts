@@ -5,6 +5,7 @@ import { DEFAULT_RATE_LIMITS, type RateLimits } from './limits.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer, type Mailer } from './services/auth/mailer.js';
 import { createRateLimiters, type RateLimiters } from './services/rateLimiters.js';
+import { fetchLinkResponse, type LinkTransport } from './services/links/linkTransport.js';
 
 export interface Dependencies {
   config: ServerConfig;
@@ -12,12 +13,14 @@ export interface Dependencies {
   db: Database;
   mailer: Mailer;
   rateLimiters: RateLimiters;
+  linkTransport: LinkTransport;
 }
 
 /** Replacements that the development entry point and tests pass in. */
 export interface DependencyOverrides {
   logger?: Logger;
   mailer?: Mailer;
+  linkTransport?: LinkTransport;
   rateLimits?: Partial<RateLimits>;
 }
 
@@ -33,6 +36,7 @@ export function createDependencies(
     config,
     logger,
     db,
+    linkTransport: overrides.linkTransport ?? fetchLinkResponse,
     mailer: overrides.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     rateLimiters: createRateLimiters(db, rateLimits, config.AUTH_SECRET),
   };
