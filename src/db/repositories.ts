@@ -1,4 +1,5 @@
 import type { AppDatabase } from './database';
+import { createImportQueueRepository } from './importQueueRepository';
 import { createOutboxRepository } from './outboxRepository';
 import { createPartnerRepository } from './partnerRepository';
 import { createPreviousNoteRepository } from './previousNoteRepository';
@@ -12,6 +13,7 @@ export function createRepositories(database: AppDatabase) {
     syncState: createSyncStateRepository(database),
     partner: createPartnerRepository(database),
     previousNotes: createPreviousNoteRepository(database),
+    importQueue: createImportQueueRepository(database),
 
     /** Runs synchronous repository calls atomically. Transactions do not nest. */
     runTransaction<Result>(callback: () => Result): Result {

@@ -38,6 +38,7 @@ export async function createAppStore(adapters: Adapters) {
       atlas: repositories.records.loadAtlas(),
       partner: repositories.partner.loadAtlas(),
       previousNotes: repositories.previousNotes.listNotes(),
+      importQueue: repositories.importQueue.loadItems(),
       session: {
         ...INITIAL_SESSION,
         account,

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { persistReducer, type Storage } from 'redux-persist';
 
 import { atlasReducer, partnerAtlasReducer } from './atlas/atlasReducer';
+import { importQueueReducer } from './importQueue/importQueueReducer';
 import { previousNotesSlice } from './places/previousNotesSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { sessionSlice } from './session/sessionSlice';
@@ -11,6 +12,7 @@ export function createRootReducer(preferenceStorage: Storage) {
     atlas: atlasReducer,
     partner: partnerAtlasReducer,
     previousNotes: previousNotesSlice.reducer,
+    importQueue: importQueueReducer,
     session: sessionSlice.reducer,
     preferences: persistReducer(
       { key: 'preferences', storage: preferenceStorage, timeout: 0 },
