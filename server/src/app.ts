@@ -5,7 +5,11 @@ import { createRequestLogMiddleware } from './http/middleware.js';
 import { createRouter } from './http/router.js';
 import { MAX_BODY_MEGABYTES } from './limits.js';
 import { createExpandRoutes } from './routes/expand.js';
+import { createAccountRoutes } from './routes/account.js';
+import { createAuthRoutes } from './routes/auth.js';
 import { createHealthRoutes } from './routes/health.js';
+import { createPartnerRoutes } from './routes/partner.js';
+import { createSyncRoutes } from './routes/sync.js';
 
 function rejectLargeBody(): never {
   throw new ApiError(413, 'body_too_large', `The request body exceeds ${MAX_BODY_MEGABYTES} MB`);
@@ -26,6 +30,10 @@ export function createApp(dependencies: Dependencies) {
 
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createExpandRoutes(dependencies));
+  app.route('/', createAuthRoutes(dependencies));
+  app.route('/', createAccountRoutes(dependencies));
+  app.route('/', createSyncRoutes(dependencies));
+  app.route('/', createPartnerRoutes(dependencies));
 
   return app;
 }

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import { Server } from 'socket.io';
 import type { ServerConfig } from './config.js';
 import { createDatabase, type Database } from './db/client.js';
 import { DEFAULT_RATE_LIMITS, type RateLimits } from './limits.js';
@@ -6,6 +7,7 @@ import { createLogger } from './logger.js';
 import { createSmtpMailer, type Mailer } from './services/auth/mailer.js';
 import { createRateLimiters, type RateLimiters } from './services/rateLimiters.js';
 import { fetchLinkResponse, type LinkTransport } from './services/links/linkTransport.js';
+import type { SocketServer } from './services/realtime/events.js';
 
 export interface Dependencies {
   config: ServerConfig;
@@ -14,6 +16,7 @@ export interface Dependencies {
   mailer: Mailer;
   rateLimiters: RateLimiters;
   linkTransport: LinkTransport;
+  sockets: SocketServer;
 }
 
 /** Replacements that the development entry point and tests pass in. */
@@ -39,5 +42,6 @@ export function createDependencies(
     linkTransport: overrides.linkTransport ?? fetchLinkResponse,
     mailer: overrides.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     rateLimiters: createRateLimiters(db, rateLimits, config.AUTH_SECRET),
+    sockets: new Server({ serveClient: false }),
   };
 }

@@ -4,6 +4,8 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Env, Hono } from 'hono';
 import type { Dependencies } from './dependencies.js';
+import { scheduleMaintenance } from './services/maintenance.js';
+import { attachSocketServer } from './services/realtime/socketServer.js';
 
 export interface RunningServer {
   port: number;
@@ -18,12 +20,15 @@ export async function startServer(
   const { config, db } = dependencies;
   const handleRequest = getRequestListener(app.fetch);
   const httpServer = createServer((request, response) => void handleRequest(request, response));
+  const closeServers = attachSocketServer(httpServer, dependencies);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const maintenanceTimer = scheduleMaintenance(dependencies);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async close() {
-      await once(httpServer.close(), 'close');
+      clearInterval(maintenanceTimer);
+      await closeServers();
       await db.$client.end();
     },
   };

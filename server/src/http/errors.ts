@@ -20,6 +20,10 @@ export class ApiError extends Error {
   }
 }
 
+export function createUnauthorizedError(): ApiError {
+  return new ApiError(401, 'unauthorized', 'The bearer token is missing, expired or revoked');
+}
+
 /** Describes the first issue of `error` as "path: message". */
 export function formatValidationError(error: z.ZodError): string {
   const [issue] = error.issues;

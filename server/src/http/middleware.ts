@@ -4,7 +4,7 @@ import { routePath } from 'hono/route';
 import type { Logger } from 'pino';
 import type { Dependencies } from '../dependencies.js';
 import { findSession, type Session } from '../services/auth/sessions.js';
-import { ApiError } from './errors.js';
+import { createUnauthorizedError } from './errors.js';
 
 interface SessionEnv {
   Variables: { session: Session };
@@ -13,9 +13,7 @@ interface SessionEnv {
 async function authenticateRequest(context: Context, { db }: Dependencies): Promise<Session> {
   const token = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   const session = token && (await findSession(db, token));
-  if (!session) {
-    throw new ApiError(401, 'unauthorized', 'The bearer token is missing, expired or revoked');
-  }
+  if (!session) throw createUnauthorizedError();
   return session;
 }
 

@@ -18,7 +18,7 @@ export const rateLimitCounters = pgTable('rate_limit_counters', {
   expire: bigint({ mode: 'number' }),
 });
 
-/** Required by @socket.io/postgres-adapter. Events stay below its threshold, so this stays empty. */
+/** Where @socket.io/postgres-adapter keeps events too large for NOTIFY. Place events never are. */
 export const socketIoAttachments = pgTable('socket_io_attachments', {
   id: bigserial({ mode: 'number' }).primaryKey(),
   createdAt: timestamp({ withTimezone: true }).defaultNow(),

@@ -27,8 +27,10 @@ export const records = pgTable(
     /** Always 0 unless `type` is 'place'. */
     visibilityVersion: integer().notNull(),
     retracted: boolean().notNull(),
-    /** Serialized JSON, which pulls return without parsing. Null for a tombstone or retraction. */
+    /** JSON as text, because jsonb refuses U+0000. Null for a tombstone or retraction. */
     data: text(),
+    /** The places whose retraction erases or scrubs this record. */
+    placeIds: uuid().array().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.ownerId, table.id, table.type] }),

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../../db/client.js';
 import { sessions } from '../../db/schema/accounts.js';
 
@@ -42,6 +42,23 @@ export async function findSession(db: Database, token: string): Promise<Session 
     await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, session.id));
   }
   return { id: session.id, userId: session.userId };
+}
+
+/** Returns those of `sessionIds` that are neither expired nor deleted. */
+export async function listActiveSessionIds(
+  db: Database,
+  sessionIds: string[],
+): Promise<Set<string>> {
+  const rows = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(
+      and(
+        sql`${sessions.id} = any(${sql.param(sessionIds)}::uuid[])`,
+        gt(sessions.expiresAt, new Date()),
+      ),
+    );
+  return new Set(rows.map(({ id }) => id));
 }
 
 export async function deleteSession(db: Database, sessionId: string): Promise<void> {

@@ -1,0 +1,1 @@
+ALTER TABLE "records" ADD COLUMN "place_ids" uuid[] DEFAULT '{}' NOT NULL;

@@ -1,0 +1,70 @@
+import { createRoute, z } from '@hono/zod-openapi';
+import type { Dependencies } from '../dependencies.js';
+import { createSessionMiddleware } from '../http/middleware.js';
+import {
+  BEARER_SECURITY,
+  createRouter,
+  describeErrorResponse,
+  describeJsonBody,
+  describeJsonResponse,
+  SESSION_ERROR_RESPONSES,
+} from '../http/router.js';
+import { pullResponseSchema, pushRequestSchema, pushResponseSchema } from '../schemas/sync.js';
+import { pullChanges } from '../services/sync/pull.js';
+import { pushChanges } from '../services/sync/push.js';
+
+const SYNC_ERROR_RESPONSES = {
+  ...SESSION_ERROR_RESPONSES,
+  400: describeErrorResponse('`invalid_request` or `invalid_cursor`'),
+  410: describeErrorResponse('`cursor_expired`: push every record, then pull without a cursor'),
+};
+
+export function createSyncRoutes(dependencies: Dependencies) {
+  const router = createRouter();
+  const sessionOptions = {
+    security: BEARER_SECURITY,
+    middleware: createSessionMiddleware(dependencies),
+  };
+
+  router.openapi(
+    createRoute({
+      method: 'post',
+      path: '/sync/push',
+      operationId: 'pushChanges',
+      ...sessionOptions,
+      request: { body: describeJsonBody(pushRequestSchema) },
+      responses: {
+        200: describeJsonResponse(pushResponseSchema, 'Every change that is not listed is stored'),
+        ...SYNC_ERROR_RESPONSES,
+        413: describeErrorResponse('`body_too_large`'),
+      },
+    }),
+    async (context) => {
+      const { userId } = context.var.session;
+      return context.json(await pushChanges(dependencies, userId, context.req.valid('json')), 200);
+    },
+  );
+
+  router.openapi(
+    createRoute({
+      method: 'get',
+      path: '/sync/pull',
+      operationId: 'pullChanges',
+      ...sessionOptions,
+      request: { query: z.object({ since: z.string().optional() }) },
+      responses: {
+        200: describeJsonResponse(pullResponseSchema, 'One page of changes'),
+        ...SYNC_ERROR_RESPONSES,
+      },
+    }),
+    async (context) => {
+      const { since } = context.req.valid('query');
+      return context.json(
+        await pullChanges(dependencies.db, context.var.session.userId, since),
+        200,
+      );
+    },
+  );
+
+  return router;
+}
