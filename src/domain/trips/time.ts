@@ -1,0 +1,37 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays, format, parseISO } from 'date-fns';
+
+import type { TripDay } from '../model/trip';
+
+export const MS_PER_MINUTE = 60_000;
+const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
+
+/** Returns HH:mm. A time past midnight, which only an overfull day has, becomes 23:59. */
+export function formatClockTime(minutesOfDay: number): string {
+  const minutes = Math.min(minutesOfDay, LAST_MINUTE_OF_DAY);
+  return [Math.floor(minutes / 60), minutes % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function parseClockTime(clockTime: string): number {
+  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+}
+
+/** Returns the instant at which the clocks of the day's time zone show `minutesOfDay`. */
+export function getInstant(day: Pick<TripDay, 'date' | 'timezone'>, minutesOfDay: number): Date {
+  const date = parseISO(day.date);
+  const zonedDate = new TZDate(
+    date.getFullYear(),
+    date.getMonth(),
+    date.getDate(),
+    Math.floor(minutesOfDay / 60),
+    minutesOfDay % 60,
+    day.timezone,
+  );
+  return new Date(zonedDate.getTime());
+}
