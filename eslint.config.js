@@ -58,7 +58,7 @@ module.exports = defineConfig(
   ]),
   expoConfig,
   {
-    files: ['*.ts', '{src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['*.ts', '{src,dev,scripts,benchmarks}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [typescriptEslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
