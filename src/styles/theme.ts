@@ -4,17 +4,25 @@ export interface Theme {
   isDark: boolean;
   colors: ThemeColors;
   /** Values for the `boxShadow` style. `floating` is for controls above the map or a list. */
-  shadows: { card: string; floating: string };
+  shadows: { card: string; control: string; floating: string };
 }
 
 export const lightTheme: Theme = {
   isDark: false,
   colors: lightColors,
-  shadows: { card: '0 6px 14px #C9A96126', floating: '0 3px 10px #12313B2E' },
+  shadows: {
+    card: '0 6px 14px #C9A96126',
+    control: '0 1px 4px #12313B2E',
+    floating: '0 3px 10px #12313B2E',
+  },
 };
 
 export const darkTheme: Theme = {
   isDark: true,
   colors: darkColors,
-  shadows: { card: '0 6px 14px #00000026', floating: '0 3px 10px #00000073' },
+  shadows: {
+    card: '0 6px 14px #00000026',
+    control: '0 1px 4px #00000040',
+    floating: '0 3px 10px #00000073',
+  },
 };

@@ -41,8 +41,16 @@ export const common = {
   errors: {
     title: 'Something went wrong',
     saveFailed: 'Couldn’t save that. Check that your phone has free space, then try again.',
-    crashTitle: 'Pinfolio ran into a problem',
-    crashMessage: 'Nothing has been deleted. Try again, or close and reopen the app.',
+  },
+  crash: {
+    startup: {
+      title: 'Couldn’t open your atlas',
+      message: 'Nothing has been deleted. Check that your phone has free space, then try again.',
+    },
+    render: {
+      title: 'Pinfolio ran into a problem',
+      message: 'Your saved places are safe. Try again, or close and reopen the app.',
+    },
   },
   unsavedChanges: {
     title: 'Discard your changes?',

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Category } from '../domain/model/place';
+import { createThemedStyles } from '../hooks/createThemedStyles';
+import { radius, spacing } from '../styles/tokens';
+import { CategoryTile } from './CategoryTile';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+
+interface PlaceRowProps {
+  name: string;
+  category: Category;
+  subtitle?: string;
+  /** Replaces the category tile. */
+  leading?: ReactNode;
+  /** Read-only content at the end of the row, such as a `ScoreBadge` or a `Badge`. */
+  trailing?: ReactNode;
+  /** A separate control after the row's own touch target, such as an `IconButton`. */
+  action?: ReactNode;
+  /** `plain` has no card of its own, for a row in a sheet or in another card. */
+  variant?: 'card' | 'plain';
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PlaceRow({
+  name,
+  category,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  variant = 'card',
+  isSelected,
+  onPress,
+  onLongPress,
+  style,
+}: PlaceRowProps) {
+  const styles = useStyles();
+  const contentStyle = [
+    styles.content,
+    variant === 'card' && styles.cardContent,
+    Boolean(action) && styles.beforeAction,
+  ];
+  const content = (
+    <>
+      {leading ?? <CategoryTile category={category} />}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return (
+    <View
+      style={[styles.row, variant === 'card' && styles.card, isSelected && styles.selected, style]}
+    >
+      {onPress ? (
+        <PressableScale
+          role={isSelected === undefined ? 'button' : 'checkbox'}
+          aria-checked={isSelected}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={contentStyle}
+        >
+          {content}
+        </PressableScale>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.card },
+  card: { backgroundColor: colors.surface, boxShadow: shadows.card },
+  selected: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  cardContent: { minHeight: 68, paddingVertical: spacing.md, paddingHorizontal: 14 },
+  beforeAction: { paddingRight: 0 },
+  texts: { flex: 1, gap: 2 },
+}));
