@@ -1,0 +1,62 @@
+import type { Place } from '../model/place';
+import { normalizeText } from '../text/normalizeText';
+import {
+  createLiteralScorer,
+  createSearchEntry,
+  createTypoScorer,
+  type EntryScorer,
+  type SearchEntry,
+} from './placeScoring';
+
+/**
+ * Caches the normalized text of each place, which is the costly part of a search. A query scans
+ * that text with native string functions, and an edit replaces one entry.
+ */
+export class PlaceSearchIndex {
+  private readonly entries = new Map<string, SearchEntry>();
+  private places: ReadonlyMap<string, Place> = new Map();
+  private pendingPlaces: Place[] = [];
+
+  /** Drops removed places, and queues those whose record changed identity. */
+  setPlaces(places: ReadonlyMap<string, Place>): void {
+    if (places === this.places) return;
+    this.places = places;
+    this.pendingPlaces = [];
+    this.entries.forEach((_entry, id) => {
+      if (!places.has(id)) this.entries.delete(id);
+    });
+    places.forEach((place, id) => {
+      if (this.entries.get(id)?.place !== place) this.pendingPlaces.push(place);
+    });
+  }
+
+  /** Indexes up to `maxCount` queued places. Returns true when more remain. */
+  indexPendingPlaces(maxCount = Infinity): boolean {
+    for (const place of this.pendingPlaces.splice(-maxCount)) {
+      this.entries.set(place.id, createSearchEntry(place));
+    }
+    return this.pendingPlaces.length > 0;
+  }
+
+  /** Returns the best matches first. Typos are corrected only when nothing matches as typed. */
+  search(text: string, limit: number): Place[] {
+    const query = normalizeText(text);
+    if (query === '') return [];
+    this.indexPendingPlaces();
+    const matches = this.findBestMatches(createLiteralScorer(query), limit);
+    return matches.length > 0 ? matches : this.findBestMatches(createTypoScorer(query), limit);
+  }
+
+  private findBestMatches(scoreEntry: EntryScorer, limit: number): Place[] {
+    const matches: { place: Place; rank: number }[] = [];
+    let rankToBeat = Infinity;
+    this.entries.forEach((entry) => {
+      const rank = scoreEntry(entry);
+      if (rank === null || rank >= rankToBeat) return;
+      matches.push({ place: entry.place, rank });
+      matches.sort((first, second) => first.rank - second.rank).splice(limit);
+      rankToBeat = matches[limit - 1]?.rank ?? Infinity;
+    });
+    return matches.map(({ place }) => place);
+  }
+}
