@@ -7,7 +7,9 @@ import { MAX_BODY_MEGABYTES } from './limits.js';
 import { createExpandRoutes } from './routes/expand.js';
 import { createAccountRoutes } from './routes/account.js';
 import { createAuthRoutes } from './routes/auth.js';
+import { createGeocodingRoutes } from './routes/geocoding.js';
 import { createHealthRoutes } from './routes/health.js';
+import { createPlaceRoutes } from './routes/places.js';
 import { createPartnerRoutes } from './routes/partner.js';
 import { createSyncRoutes } from './routes/sync.js';
 
@@ -29,6 +31,8 @@ export function createApp(dependencies: Dependencies) {
   app.use(bodyLimit({ maxSize: MAX_BODY_MEGABYTES * 1024 * 1024, onError: rejectLargeBody }));
 
   app.route('/', createHealthRoutes(dependencies));
+  app.route('/', createGeocodingRoutes(dependencies));
+  app.route('/', createPlaceRoutes(dependencies));
   app.route('/', createExpandRoutes(dependencies));
   app.route('/', createAuthRoutes(dependencies));
   app.route('/', createAccountRoutes(dependencies));

@@ -1,0 +1,56 @@
+import { getDistanceKm, type Coordinates } from '../geo/coordinates.js';
+import { isDuplicatePlace } from '../places/duplicates.js';
+import type { PlaceRow } from '../places/placeResult.js';
+import { matchName } from './matchName.js';
+import type { QueryToken } from './parseQuery.js';
+
+export interface SearchMatch {
+  place: PlaceRow;
+  score: number;
+  /** True when the query spells out a whole name of the place, without a correction. */
+  isExact: boolean;
+}
+
+/** A city outranks a venue of its name nearby; a village does not outrank a famous venue. */
+const TOWN_NOTABILITY_WEIGHT = 1.1;
+const VENUE_NOTABILITY_WEIGHT = 0.5;
+const PROXIMITY_WEIGHT = 0.5;
+/** Proximity falls logarithmically, from 1 at the bias to 0 at this distance. */
+const MAX_BIAS_DISTANCE_KM = 1_000;
+
+function getProminence({ kind, notability }: PlaceRow): number {
+  return kind === 'town'
+    ? TOWN_NOTABILITY_WEIGHT * notability ** 2
+    : VENUE_NOTABILITY_WEIGHT * notability;
+}
+
+function getProximity(place: PlaceRow, bias: Coordinates | undefined): number {
+  if (!bias) return 0;
+  return Math.max(0, 1 - Math.log1p(getDistanceKm(bias, place)) / Math.log(MAX_BIAS_DISTANCE_KM));
+}
+
+/** Scores the candidates that match `tokens` by text, notability and distance from `bias`. */
+export function scoreCandidates(
+  candidates: readonly PlaceRow[],
+  tokens: readonly QueryToken[],
+  bias?: Coordinates,
+): SearchMatch[] {
+  return candidates.flatMap((place) => {
+    const match = matchName(tokens, place);
+    if (!match) return [];
+    const score =
+      match.textScore + getProminence(place) + PROXIMITY_WEIGHT * getProximity(place, bias);
+    return [{ place, score, isExact: match.isExact }];
+  });
+}
+
+/** Returns up to `limit` matches, best first, without duplicates. */
+export function selectBestMatches(matches: readonly SearchMatch[], limit: number): SearchMatch[] {
+  const bestMatches: SearchMatch[] = [];
+  for (const match of matches.toSorted((first, second) => second.score - first.score)) {
+    if (bestMatches.length === limit) break;
+    if (!bestMatches.some(({ place }) => isDuplicatePlace(place, match.place)))
+      bestMatches.push(match);
+  }
+  return bestMatches;
+}
