@@ -1,6 +1,7 @@
 import { type Coordinates, getDistanceKm, KM_PER_LATITUDE_DEGREE } from '../geo/coordinates';
 import type { Place } from '../model/place';
 import type { StopVenue } from '../model/trip';
+import { DuplicateIndex, type PlaceIdentity } from '../places/DuplicateIndex';
 import { normalizeText } from '../text/normalizeText';
 import type { ListedVenue } from './provider';
 import { createListedVenue } from './stops';
@@ -14,8 +15,6 @@ export interface Candidate {
   /** See `getVenueKeys`. */
   keys: string[];
 }
-
-const SAME_VENUE_KM = 0.075;
 
 /**
  * Two stops that share a key are the same venue. The name is a key because map data can list one
@@ -34,14 +33,8 @@ export function isWithinKm(position: Coordinates, center: Coordinates, radiusKm:
   );
 }
 
-type VenueIdentity = Pick<Place, 'externalId' | 'name' | 'lat' | 'lon'>;
-
-export function isSameVenue(first: VenueIdentity, second: VenueIdentity): boolean {
-  if (first.externalId !== null && first.externalId === second.externalId) return true;
-  return (
-    isWithinKm(first, second, SAME_VENUE_KM) &&
-    normalizeText(first.name) === normalizeText(second.name)
-  );
+export function getVenueIdentity(venue: StopVenue | ListedVenue): PlaceIdentity {
+  return { ...venue, address: null, sourceUrl: null };
 }
 
 /**
@@ -54,11 +47,13 @@ export function createListedCandidates(
   nearbyPlaces: readonly Place[],
 ): Candidate[] {
   const distinctListings = new Map(listings.map((listing) => [listing.externalId, listing]));
+  const privatePlaces = new DuplicateIndex(nearbyPlaces.filter((place) => place.isPrivate));
+  const publicPlaces = new DuplicateIndex(nearbyPlaces.filter((place) => !place.isPrivate));
   return [...distinctListings.values()].flatMap((listing) => {
-    const places = nearbyPlaces.filter((place) => isSameVenue(place, listing));
-    if (listing.openState === 'closed' || places.some((place) => place.isPrivate)) return [];
+    const identity = getVenueIdentity(listing);
+    if (listing.openState === 'closed' || privatePlaces.find(identity)) return [];
     const venue = createListedVenue(listing, openAt);
-    const placeId = places[0]?.id ?? null;
+    const placeId = publicPlaces.find(identity)?.id ?? null;
     return [{ placeId, venue, score: scoreListedVenue(listing), keys: getVenueKeys(venue) }];
   });
 }

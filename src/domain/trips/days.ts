@@ -1,7 +1,6 @@
-import getTimezone from '@photostructure/tz-lookup';
-
 import type { Coordinates } from '../geo/coordinates';
 import type { TripDay } from '../model/trip';
+import { getTimeZone } from '../towns/reverseLookup';
 import { LEG_END_MINUTES, LEG_START_MINUTES } from './rules';
 import { addCalendarDays, formatClockTime } from './time';
 
@@ -15,7 +14,7 @@ export function createEmptyDay({ index, start, end, startDate, departure }: DayO
   return {
     index,
     date: addCalendarDays(startDate, index),
-    timezone: getTimezone(departure.lat, departure.lon),
+    timezone: getTimeZone(departure),
     legStart: formatClockTime(LEG_START_MINUTES),
     legEnd: formatClockTime(LEG_END_MINUTES),
     start,

@@ -26,6 +26,7 @@ export interface ListedVenue extends Coordinates {
   name: string;
   category: Category;
   city: string;
+  /** From 0 to 1. */
   notability: number;
   openState: 'open' | 'closed' | 'unknown';
   /** ISO 8601 instant. */

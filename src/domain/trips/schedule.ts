@@ -8,7 +8,7 @@ const ARRIVAL_STEP_MINUTES = 5;
 export type DayWarning = 'tooMuchDriving' | 'endsLate';
 
 /** Returns the first arrival time at or after `earliestMinutes` that is not before the target. */
-export function getArrivalMinutes(earliestMinutes: number, targetMinutes: number): number {
+function getArrivalMinutes(earliestMinutes: number, targetMinutes: number): number {
   const minutes = Math.max(earliestMinutes, targetMinutes);
   return Math.ceil(minutes / ARRIVAL_STEP_MINUTES) * ARRIVAL_STEP_MINUTES;
 }

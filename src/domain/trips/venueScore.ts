@@ -6,7 +6,7 @@ import type { ListedVenue } from './provider';
 const BUCKET_LIST_SCORE = 140;
 const WISHLIST_SCORE = 120;
 const FAVORITE_SCORE = 90;
-const SCORE_PER_NOTABILITY_POINT = 4;
+const MAX_NOTABILITY_SCORE = 40;
 const GENERIC_NAME_SCORE = -40;
 const CATEGORY_SCORES: Partial<Record<Category, number>> = { Park: -8, Nature: -4 };
 
@@ -30,7 +30,7 @@ function isGenericName(name: string): boolean {
 
 export function scoreListedVenue({ notability, name, category }: ListedVenue): number {
   return (
-    notability * SCORE_PER_NOTABILITY_POINT +
+    notability * MAX_NOTABILITY_SCORE +
     (CATEGORY_SCORES[category] ?? 0) +
     (isGenericName(name) ? GENERIC_NAME_SCORE : 0)
   );

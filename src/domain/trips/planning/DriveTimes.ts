@@ -7,25 +7,28 @@ import type { RoadPosition } from './findCandidates';
 
 export type DriveEndpoints = readonly [from: RoadPosition, to: RoadPosition];
 
-function estimateDrive(from: RoadPosition, to: RoadPosition): Drive {
-  const isLocal = getDistanceKm(from.position, to.position) <= TOWN_RADIUS_KM;
-  const roadMinutes = Math.abs(to.offsetMinutes - from.offsetMinutes);
-  const minutes = isLocal
+function estimateRoadMinutes(from: RoadPosition, to: RoadPosition): number {
+  return getDistanceKm(from.position, to.position) <= TOWN_RADIUS_KM
     ? estimateDriveMinutes(from.position, to.position)
-    : Math.ceil(from.accessMinutes + roadMinutes + to.accessMinutes);
-  return { minutes, isRouted: false };
+    : from.accessMinutes + Math.abs(to.offsetMinutes - from.offsetMinutes) + to.accessMinutes;
 }
 
 /** The drive between two positions: estimated along the leg's road until it has been routed. */
 export class DriveTimes {
   private readonly fetchedDrives = new Map<string, Drive>();
+  /**
+   * How much every routed drive to or from a venue has exceeded its estimate, as happens far from a
+   * motorway exit. It is infinite for a venue that no road reaches.
+   */
+  private readonly excessMinutes = new Map<RoadPosition, number>();
 
   constructor(private readonly provider: TripDataProvider) {}
 
   getDrive(from: RoadPosition, to: RoadPosition): Drive {
-    return (
-      this.fetchedDrives.get(getDriveKey(from.position, to.position)) ?? estimateDrive(from, to)
-    );
+    const fetchedDrive = this.fetchedDrives.get(getDriveKey(from.position, to.position));
+    if (fetchedDrive) return fetchedDrive;
+    const excessMinutes = (this.excessMinutes.get(from) ?? 0) + (this.excessMinutes.get(to) ?? 0);
+    return { minutes: Math.ceil(estimateRoadMinutes(from, to) + excessMinutes), isRouted: false };
   }
 
   isFetched([from, to]: DriveEndpoints): boolean {
@@ -35,13 +38,16 @@ export class DriveTimes {
   async fetchDrive([from, to]: DriveEndpoints): Promise<void> {
     const route = await this.provider.fetchRoute(from.position, to.position);
     const key = getDriveKey(from.position, to.position);
-    if (typeof route !== 'string') {
-      const minutes = roundDriveMinutes(route.durationMinutes);
-      this.fetchedDrives.set(key, { minutes, isRouted: true });
-    } else if (route === 'noRoute') {
-      this.fetchedDrives.set(key, { minutes: Infinity, isRouted: true });
-    } else {
-      this.fetchedDrives.set(key, estimateDrive(from, to));
+    if (route === 'noRoadData') {
+      this.fetchedDrives.set(key, this.getDrive(from, to));
+      return;
+    }
+    const minutes = route === 'noRoute' ? Infinity : roundDriveMinutes(route.durationMinutes);
+    this.fetchedDrives.set(key, { minutes, isRouted: true });
+    const excessPerEndpoint = Math.max(0, minutes - estimateRoadMinutes(from, to)) / 2;
+    for (const endpoint of [from, to].filter((position) => 'venue' in position)) {
+      const previousExcess = this.excessMinutes.get(endpoint) ?? Infinity;
+      this.excessMinutes.set(endpoint, Math.min(previousExcess, excessPerEndpoint));
     }
   }
 }

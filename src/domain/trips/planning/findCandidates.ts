@@ -1,11 +1,12 @@
 import type { Coordinates } from '../../geo/coordinates';
 import type { Place } from '../../model/place';
 import type { PlaceDataSource, SlotKind } from '../../model/trip';
+import { DuplicateIndex } from '../../places/DuplicateIndex';
 import {
   type Candidate,
   createListedCandidates,
   getVenueKeys,
-  isSameVenue,
+  getVenueIdentity,
   isWithinKm,
 } from '../candidates';
 import type { TripDataProvider, VenueQuery } from '../provider';
@@ -43,6 +44,8 @@ const MAX_ROAD_DISTANCE_KM = 4.85;
 /** A slot's venue lies within this much driving of its anchor. */
 const WINDOW_MINUTES = 55;
 const MAX_KM_PER_MINUTE = 2.2;
+/** A slot that is meant for a town should not move out along the road for a slight gain. */
+const SCORE_PER_MINUTE_FROM_TOWN = -1;
 const MIN_CANDIDATE_COUNT = 4;
 const MAX_SAVED_CANDIDATE_COUNT = 3;
 
@@ -104,7 +107,8 @@ async function findSavedCandidates(
       const { name, lat, lon } = candidate.venue;
       const query = { ...SAVED_PLACE_QUERY, center: { lat, lon }, categories, openAt };
       const { venues } = await provider.fetchVenues(query);
-      const listing = venues.find((venue) => isSameVenue(candidate.venue, venue));
+      const index = new DuplicateIndex([getVenueIdentity(candidate.venue)]);
+      const listing = venues.find((venue) => index.find(getVenueIdentity(venue)));
       if (listing?.openState === 'closed') return [];
       const venue = listing
         ? { ...createListedVenue(listing, openAt), name, lat, lon }
@@ -157,5 +161,10 @@ export async function findCandidates(
     kind === 'lunch' && near.length + far.length < MIN_CANDIDATE_COUNT
       ? await findListedCandidates(listNearProbes(search), ['Cafe'])
       : [];
-  return { candidates: [...saved, ...near, ...far, ...cafes], source };
+  const scorePerMinute = town ? SCORE_PER_MINUTE_FROM_TOWN : 0;
+  const candidates = [...saved, ...near, ...far, ...cafes].map((candidate) => ({
+    ...candidate,
+    score: candidate.score + scorePerMinute * Math.abs(candidate.offsetMinutes - offsetMinutes),
+  }));
+  return { candidates, source };
 }

@@ -30,7 +30,7 @@ interface DayDraft {
 }
 
 /** After this many rounds of routing, a drive that is still unrouted keeps its estimate. */
-const MAX_ROUTING_ROUND_COUNT = 4;
+const MAX_ROUTING_ROUND_COUNT = 10;
 
 async function createDraft(leg: Leg, day: TripDay, sources: CandidateSources) {
   const findFor = (kind: SlotKind) =>

@@ -30,7 +30,11 @@ async function findOvernight(
 ): Promise<Overnight> {
   let nearestTownName = '';
   for (const { minPopulation, setbackMinutes } of TOWN_SEARCHES) {
-    const section = slicePath(path, limitMinutes - Math.max(...setbackMinutes) - SECTION_MARGIN_MINUTES, Infinity);
+    const section = slicePath(
+      path,
+      limitMinutes - Math.max(...setbackMinutes) - SECTION_MARGIN_MINUTES,
+      Infinity,
+    );
     const towns = await Promise.all(
       setbackMinutes.map((setback) =>
         provider.fetchNearestTown(getPointAt(path, limitMinutes - setback), minPopulation),

@@ -1,0 +1,19 @@
+import type { Trip } from '../model/trip';
+
+/** Returns null for a trip that follows no planned road. */
+export function getTripDistanceKm(trip: Trip): number | null {
+  return trip.days.reduce((total, day) => total + (day.route?.distanceKm ?? 0), 0) || null;
+}
+
+export function getEndDate(trip: Trip): string {
+  return trip.days.at(-1)?.date ?? trip.startDate;
+}
+
+/** A trip in progress is upcoming. Upcoming trips come soonest first, and past ones latest first. */
+export function groupTrips(trips: readonly Trip[], today: string) {
+  const sortedTrips = [...trips].sort((a, b) => a.startDate.localeCompare(b.startDate));
+  return {
+    upcoming: sortedTrips.filter((trip) => getEndDate(trip) >= today),
+    past: sortedTrips.filter((trip) => getEndDate(trip) < today).reverse(),
+  };
+}
