@@ -8,6 +8,8 @@ import { createExpandRoutes } from './routes/expand.js';
 import { createAccountRoutes } from './routes/account.js';
 import { createAuthRoutes } from './routes/auth.js';
 import { createGeocodingRoutes } from './routes/geocoding.js';
+import { createDrivingRoutes } from './routes/route.js';
+import { createEventRoutes } from './routes/events.js';
 import { createHealthRoutes } from './routes/health.js';
 import { createPlaceRoutes } from './routes/places.js';
 import { createPartnerRoutes } from './routes/partner.js';
@@ -38,6 +40,8 @@ export function createApp(dependencies: Dependencies) {
   app.route('/', createAccountRoutes(dependencies));
   app.route('/', createSyncRoutes(dependencies));
   app.route('/', createPartnerRoutes(dependencies));
+  app.route('/', createDrivingRoutes(dependencies));
+  app.route('/', createEventRoutes(dependencies));
 
   return app;
 }

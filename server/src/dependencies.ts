@@ -8,6 +8,7 @@ import { createSmtpMailer, type Mailer } from './services/auth/mailer.js';
 import { createRateLimiters, type RateLimiters } from './services/rateLimiters.js';
 import { fetchLinkResponse, type LinkTransport } from './services/links/linkTransport.js';
 import type { SocketServer } from './services/realtime/events.js';
+import { loadValhallaActor, type RoutingActorLoader } from './services/routing/valhallaActors.js';
 
 export interface Dependencies {
   config: ServerConfig;
@@ -15,6 +16,7 @@ export interface Dependencies {
   db: Database;
   mailer: Mailer;
   rateLimiters: RateLimiters;
+  loadRoutingActor: RoutingActorLoader;
   linkTransport: LinkTransport;
   sockets: SocketServer;
 }
@@ -23,6 +25,7 @@ export interface Dependencies {
 export interface DependencyOverrides {
   logger?: Logger;
   mailer?: Mailer;
+  loadRoutingActor?: RoutingActorLoader;
   linkTransport?: LinkTransport;
   rateLimits?: Partial<RateLimits>;
 }
@@ -39,6 +42,7 @@ export function createDependencies(
     config,
     logger,
     db,
+    loadRoutingActor: overrides.loadRoutingActor ?? loadValhallaActor,
     linkTransport: overrides.linkTransport ?? fetchLinkResponse,
     mailer: overrides.mailer ?? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     rateLimiters: createRateLimiters(db, rateLimits, config.AUTH_SECRET),

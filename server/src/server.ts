@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
 import type { Env, Hono } from 'hono';
 import type { Dependencies } from './dependencies.js';
+import { startFeedRefresh } from './services/events/refreshFeeds.js';
 import { scheduleMaintenance } from './services/maintenance.js';
 import { attachSocketServer } from './services/realtime/socketServer.js';
 
@@ -23,12 +24,14 @@ export async function startServer(
   const closeServers = attachSocketServer(httpServer, dependencies);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const maintenanceTimer = scheduleMaintenance(dependencies);
+  const feedRefresh = startFeedRefresh(db, dependencies.logger);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     async close() {
       clearInterval(maintenanceTimer);
       await closeServers();
+      await feedRefresh.stop();
       await db.$client.end();
     },
   };

@@ -44,12 +44,14 @@ if (inputFiles.length === 0) {
 const config = readStorageConfig(process.env);
 const db = createDatabase(config.DATABASE_URL, createLogger('warn'));
 try {
-  const { venueCount, roadGraphOutcome } = await importRegion(db, {
+  const { venueCount, roadGraphOutcome, unmatchedEventLocations } = await importRegion(db, {
     inputFiles,
     dataDirectory: config.DATA_DIRECTORY,
     onProgress: createProgressPrinter(),
   });
   console.log(`Imported ${venueCount} venues. ${ROAD_GRAPH_MESSAGES[roadGraphOutcome]}`);
+  for (const location of unmatchedEventLocations)
+    console.log(`Unmatched event location: ${location}`);
 } catch (error) {
   console.error(`The import failed. ${getFailureMessage(error)}`);
   process.exitCode = 1;
