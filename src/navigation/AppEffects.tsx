@@ -1,4 +1,7 @@
+import { useSearchIndexing } from '../hooks/useSearchIndexing';
+
 /** Mounts each feature's background hook once, inside the store and navigation providers. */
 export function AppEffects() {
+  useSearchIndexing();
   return null;
 }

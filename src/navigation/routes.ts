@@ -19,7 +19,7 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   PlaceDetails: { placeId: string };
-  PlaceForm: { placeId: string } | { draft: PlaceFields };
+  PlaceForm: { placeId: string } | { draft: PlaceFields; isFromLongPress?: boolean };
   ImportLink: { text: string } | { queuedImportId: string };
   ImportQueue: undefined;
 
