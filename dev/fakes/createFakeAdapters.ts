@@ -12,10 +12,10 @@ import { FakeDatePicker, FakeMapMarker, FakeMapView } from './fakeViews';
  */
 export function createFakeAdapters() {
   const database: AppDatabase = drizzle(new SQLite(':memory:'));
-  migrateDatabase(database);
+  const migration = migrateDatabase(database);
   return {
     ...createFakeServices(),
-    openDatabase: () => database,
+    openDatabase: () => migration.then(() => database),
     apiBaseUrl: 'http://api.pinfolio.test',
     isMapAvailable: true,
     MapView: FakeMapView,

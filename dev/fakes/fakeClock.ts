@@ -1,16 +1,11 @@
-import { createEmitter } from './emitter';
-
 /** A running clock whose time can be set. */
 export function createFakeClock() {
-  const changes = createEmitter();
   let offsetMs = 0;
   return {
     now: () => new Date(Date.now() + offsetMs),
     setNow(time: Date | string | number) {
       offsetMs = new Date(time).getTime() - Date.now();
-      changes.emit();
     },
-    subscribe: changes.subscribe,
   };
 }
 

@@ -29,7 +29,7 @@ export function createFakeNotifier(clock: FakeClock) {
     getScheduled: () => Promise.resolve([...notifications.values()].filter((each) => !isDue(each))),
     getDelivered: () => [...notifications.values()].filter(isDue),
     subscribeToTaps: taps.subscribe,
-    tap(id: string) {
+    tap: (id: string) => {
       notifications.delete(id);
       taps.emit(id);
     },

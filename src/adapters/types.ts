@@ -124,8 +124,8 @@ export interface DatePickerProps {
 
 /** Every device service that the app uses. */
 export interface Adapters {
-  /** Returns the migrated database. Throws when it cannot be opened. */
-  openDatabase: () => AppDatabase;
+  /** Resolves to the migrated database. Rejects when it cannot be opened. */
+  openDatabase: () => Promise<AppDatabase>;
   apiBaseUrl: string;
   preferenceStorage: Storage;
   secureStore: SecureStore;

@@ -1,0 +1,41 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
+
+/* A phone has neither scroll bars that take up space nor a focus ring inside text fields. */
+.device * {
+  scrollbar-width: none;
+}
+.device :is(input, textarea) {
+  outline: none;
+}
+
+/* A page cannot set env(safe-area-inset-*), so this pads the element that measures them. */
+.has-safe-areas body > div[style*='safe-area-inset'] {
+  padding: 47px 0 34px !important;
+}
+@media (max-width: 359px) {
+  .has-safe-areas body > div[style*='safe-area-inset'] {
+    padding: 20px 0 0 !important;
+  }
+}
+
+/* Approximates the system text size. It ignores `maxFontSizeMultiplier`. */
+.device
+  :is([dir='auto'], input, textarea):not(
+    [style*='font-family: ionicons' i],
+    [style*='font-family: material' i],
+    .maplibregl-marker *,
+    [role='tablist'] [href] *
+  ) {
+  zoom: var(--text-scale, 1);
+}
