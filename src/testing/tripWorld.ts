@@ -84,9 +84,10 @@ export function createTripWorld({
         };
       },
     ),
-    fetchVenues: jest.fn(async ({ center, radiusKm, categories, limit }) => ({
+    fetchVenues: jest.fn(async ({ center, radiusKm, categories, limit, includesClosed }) => ({
       venues: world.venues
         .filter((venue) => categories.includes(venue.category))
+        .filter((venue) => includesClosed || venue.openState !== 'closed')
         .filter((venue) => getDistanceKm(center, venue) <= radiusKm)
         .sort((a, b) => b.notability - a.notability)
         .slice(0, limit),

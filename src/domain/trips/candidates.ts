@@ -38,7 +38,7 @@ export function getVenueIdentity(venue: StopVenue | ListedVenue): PlaceIdentity 
 }
 
 /**
- * Returns a candidate for each distinct listing that is not closed and is not a private place.
+ * Returns a candidate for each distinct listing that is not a private place.
  * `nearbyPlaces` are the saved places in the searched area.
  */
 export function createListedCandidates(
@@ -51,7 +51,7 @@ export function createListedCandidates(
   const publicPlaces = new DuplicateIndex(nearbyPlaces.filter((place) => !place.isPrivate));
   return [...distinctListings.values()].flatMap((listing) => {
     const identity = getVenueIdentity(listing);
-    if (listing.openState === 'closed' || privatePlaces.find(identity)) return [];
+    if (privatePlaces.find(identity)) return [];
     const venue = createListedVenue(listing, openAt);
     const placeId = publicPlaces.find(identity)?.id ?? null;
     return [{ placeId, venue, score: scoreListedVenue(listing), keys: getVenueKeys(venue) }];

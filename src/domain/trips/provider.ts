@@ -19,6 +19,8 @@ export interface VenueQuery {
   limit: number;
   /** ISO 8601 instant at which `openState` is evaluated. */
   openAt: string;
+  /** Also returns the venues that are closed at `openAt`, at the cost of a second request. */
+  includesClosed?: boolean;
 }
 
 export interface ListedVenue extends Coordinates {

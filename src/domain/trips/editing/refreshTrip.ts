@@ -32,7 +32,7 @@ async function recheckHours(day: TripDay, stop: Stop, provider: TripDataProvider
     openAt,
   });
   const listing = venues.find(({ externalId }) => externalId === venue.externalId);
-  if (!listing || listing.openState === 'closed') return stop;
+  if (!listing) return stop;
   const { verified, openInterval } = createListedVenue(listing, openAt);
   return { ...stop, venue: { ...venue, verified, openInterval } };
 }

@@ -21,14 +21,20 @@ export class DriveTimes {
    * motorway exit. It is infinite for a venue that no road reaches.
    */
   private readonly excessMinutes = new Map<RoadPosition, number>();
+  /** Assumed for a venue with no routed drive yet. */
+  private medianExcessMinutes = 0;
 
   constructor(private readonly provider: TripDataProvider) {}
 
   getDrive(from: RoadPosition, to: RoadPosition): Drive {
     const fetchedDrive = this.fetchedDrives.get(getDriveKey(from.position, to.position));
     if (fetchedDrive) return fetchedDrive;
-    const excessMinutes = (this.excessMinutes.get(from) ?? 0) + (this.excessMinutes.get(to) ?? 0);
+    const excessMinutes = this.getExcessMinutes(from) + this.getExcessMinutes(to);
     return { minutes: Math.ceil(estimateRoadMinutes(from, to) + excessMinutes), isRouted: false };
+  }
+
+  private getExcessMinutes(position: RoadPosition): number {
+    return 'venue' in position ? (this.excessMinutes.get(position) ?? this.medianExcessMinutes) : 0;
   }
 
   isFetched([from, to]: DriveEndpoints): boolean {
@@ -49,5 +55,7 @@ export class DriveTimes {
       const previousExcess = this.excessMinutes.get(endpoint) ?? Infinity;
       this.excessMinutes.set(endpoint, Math.min(previousExcess, excessPerEndpoint));
     }
+    const excesses = [...this.excessMinutes.values()].filter(Number.isFinite).sort((a, b) => a - b);
+    this.medianExcessMinutes = excesses[Math.floor(excesses.length / 2)] ?? 0;
   }
 }

@@ -52,7 +52,7 @@ const MAX_SAVED_CANDIDATE_COUNT = 3;
 const TOWN_QUERY = { radiusKm: 4, limit: 40 };
 const WIDE_TOWN_QUERY = { radiusKm: TOWN_RADIUS_KM, limit: 50 };
 const ROAD_QUERY = { radiusKm: 9, limit: 25 };
-const SAVED_PLACE_QUERY = { radiusKm: 0.15, limit: 20 };
+const SAVED_PLACE_QUERY = { radiusKm: 0.15, limit: 30, includesClosed: true };
 const NEAR_PROBE_MINUTES = [-9, 0, 9];
 const FAR_PROBE_MINUTES = [-42, -31, -20, 20, 31];
 
