@@ -25,7 +25,7 @@ function createChangeSchema<Type extends string, Data extends z.ZodType>(type: T
     id: idSchema,
     updatedAt: updatedAtSchema,
     deleted: z.boolean(),
-    data: z.union([data, z.null()]).optional(),
+    data: data.nullish(),
   });
 }
 
