@@ -12,6 +12,7 @@ const VARIANTS = [
   { colorScheme: 'light', width: 320, height: 568 },
 ] as const;
 const LAYOUT_SETTLE_MS = 400;
+const HIDDEN_OVERLAYS = '.__expo_fast_refresh { display: none }';
 
 type Variant = (typeof VARIANTS)[number];
 type Capture = (stateName: string) => Promise<void>;
@@ -59,7 +60,7 @@ export function defineScreens(
       for (const variant of selectedVariants) {
         const fileName = `${stateName}.${getVariantName(variant)}.png`;
         await applyVariant(page, variant);
-        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}` });
+        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}`, style: HIDDEN_OVERLAYS });
         if (variant.width === 390)
           expect.soft(await listSeriousViolations(page), fileName).toEqual([]);
       }
