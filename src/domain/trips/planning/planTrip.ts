@@ -29,8 +29,8 @@ interface DayDraft {
   choices: Choice[];
 }
 
-/** After this many rounds of routing, a drive that is still unrouted keeps its estimate. */
-const MAX_ROUTING_ROUND_COUNT = 10;
+/** After this many rounds of routing, a day can only drop stops, which bounds the requests. */
+const MAX_SEARCH_ROUND_COUNT = 7;
 
 async function createDraft(leg: Leg, day: TripDay, sources: CandidateSources) {
   const findFor = (kind: SlotKind) =>
@@ -63,18 +63,25 @@ function chooseAllStops(drafts: readonly DayDraft[], driveTimes: DriveTimes): vo
   }
 }
 
+function discardUnchosenCandidates(draft: DayDraft): void {
+  for (const { kind, candidate } of draft.choices) {
+    draft.candidates[kind] = candidate ? [candidate] : [];
+  }
+}
+
 /**
  * Chooses stops by estimated drives, routes only the chosen drives, and chooses again with the
  * routed times until no estimate is left.
  */
 async function settleChoices(drafts: readonly DayDraft[], driveTimes: DriveTimes): Promise<void> {
   chooseAllStops(drafts, driveTimes);
-  for (let round = 0; round < MAX_ROUTING_ROUND_COUNT; round++) {
+  for (let roundCount = 1; ; roundCount++) {
     const unrouted = drafts
       .flatMap((draft) => draft.choices)
       .flatMap(({ drive }) => (drive && !driveTimes.isFetched(drive.endpoints) ? [drive] : []));
     if (unrouted.length === 0) return;
     await Promise.all(unrouted.map((drive) => driveTimes.fetchDrive(drive.endpoints)));
+    if (roundCount === MAX_SEARCH_ROUND_COUNT) drafts.forEach(discardUnchosenCandidates);
     chooseAllStops(drafts, driveTimes);
   }
 }
