@@ -1,7 +1,8 @@
-import { MAX_BACKUP_MEGABYTES, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from './limits';
+import { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from './limits';
 
 const MESSAGES = {
   empty: 'the file is empty',
+  noPlaces: 'the file has no rows',
   tooLarge: `the file or its inflated content exceeds ${MAX_FILE_MEGABYTES} MB`,
   tooManyRows: `the file has more than ${MAX_ROW_COUNT} places`,
   unsupported: 'the format is not CSV, GeoJSON, GPX, KML, KMZ or a zip of those',
@@ -9,7 +10,6 @@ const MESSAGES = {
   encoding: 'the text is not UTF-8; save it as "CSV UTF-8"',
   damaged: 'the file is truncated or malformed',
   missingColumns: 'no header row names a name, address, latitude or longitude column',
-  backupTooLarge: `the backup exceeds ${MAX_BACKUP_MEGABYTES} MB`,
   backupTooNew: 'the backup was written by a newer version',
 };
 
