@@ -100,6 +100,11 @@ export function createOutboxRepository(database: AppDatabase) {
       );
     },
 
+    /** Enqueues the new places whose `id` is selected by `source`. */
+    enqueuePlaces(source: SQL): void {
+      database.run(sql`insert into ${outbox} (type, id) select 'place', id from (${source})`);
+    },
+
     enqueueAll(): void {
       enqueueWhere(undefined);
     },

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type {
   RecordByType,
@@ -110,6 +110,14 @@ export function createRecordRepository(database: AppDatabase) {
     findRecord(type: RecordType, id: string): DeviceRecord | undefined {
       const row = selectRecord.get({ type, id });
       return row && parseRecordRow(row);
+    },
+
+    /** Inserts new places in one statement. `source` selects their `id` and `data`. */
+    insertPlaces(source: SQL, updatedAt: number): void {
+      database.run(
+        sql`insert into ${records} (type, id, data, updated_at, visibility_version, is_private, has_local_notes)
+          select 'place', id, data, ${updatedAt}, 0, json_extract(data, '$.isPrivate'), 1 from (${source})`,
+      );
     },
 
     saveRecord(stored: DeviceRecord): void {

@@ -4,6 +4,7 @@ import { createOutboxRepository } from './outboxRepository';
 import { createPartnerRepository } from './partnerRepository';
 import { createPreviousNoteRepository } from './previousNoteRepository';
 import { createRecordRepository } from './recordRepository';
+import { createStagedImportRepository } from './stagedImportRepository';
 import { createSyncStateRepository } from './syncStateRepository';
 
 export function createRepositories(database: AppDatabase) {
@@ -13,6 +14,7 @@ export function createRepositories(database: AppDatabase) {
     syncState: createSyncStateRepository(database),
     partner: createPartnerRepository(database),
     previousNotes: createPreviousNoteRepository(database),
+    stagedImports: createStagedImportRepository(database),
     importQueue: createImportQueueRepository(database),
 
     /** Runs synchronous repository calls atomically. Transactions do not nest. */

@@ -1,3 +1,5 @@
+import type { SQL } from 'drizzle-orm';
+
 import type { LocalChange, RecordChange } from '../domain/model/records';
 import type { DeviceRecord } from './recordRepository';
 import type { Repositories } from './repositories';
@@ -67,4 +69,17 @@ export function writeLocalChanges(
     if (previous?.isPrivate && !next.isPrivate) outbox.enqueueDependents(next.id);
     return next;
   });
+}
+
+/**
+ * Writes any number of places with unused ids, and their outbox rows, in two statements. `source`
+ * selects their `id` and `data`. The caller provides the transaction.
+ */
+export function writeNewPlaces(
+  { records, outbox, syncState }: Repositories,
+  source: SQL,
+  deviceTime: number,
+): void {
+  records.insertPlaces(source, deviceTime + syncState.getState().clockOffsetMs);
+  outbox.enqueuePlaces(source);
 }

@@ -13,6 +13,7 @@ import type { ThunkDependencies } from './types';
 export async function createAppStore(adapters: Adapters) {
   const database = await adapters.openDatabase();
   const repositories = createRepositories(database);
+  repositories.stagedImports.deleteAbandonedBatches();
   const { account, partnership } = repositories.syncState.getState();
 
   const tokenStore = createTokenStore(adapters.secureStore);

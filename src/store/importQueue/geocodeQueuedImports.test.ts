@@ -1,0 +1,106 @@
+import { createTestStore } from '../../testing/createTestStore';
+import { createPlace } from '../../testing/factories';
+import { GOOGLE_LIST_CSV, importFile } from '../../testing/files';
+import { updatePlace } from '../places/placeThunks';
+import { selectPlaces } from '../places/placeSelectors';
+import { geocodeQueuedImports, selectHasPendingGeocoding } from './geocodeQueuedImports';
+import { selectQueuedImports } from './importQueueSelectors';
+
+const ADDRESS_CSV = 'name,address\nAlbertina,Albertinaplatz 1';
+const CANDIDATE = {
+  externalId: 'way/1',
+  name: 'Match',
+  category: 'Museum',
+  lat: 41.4,
+  lon: 2.15,
+  address: 'Main Street 1',
+  city: 'Barcelona',
+  country: 'Spain',
+  countryCode: 'ES',
+};
+const CONFIDENT_RESULT = { candidates: [CANDIDATE], isConfident: true };
+
+async function createImportedStore(csv, result, { options = {}, places = [] } = {}) {
+  const testStore = await createTestStore({ places });
+  await testStore.dispatch(importFile('a.csv', csv, options));
+  const post = jest
+    .spyOn(testStore.api, 'post')
+    .mockImplementation(async (_url, { rows }) => ({ data: { results: rows.map(() => result) } }));
+  return { ...testStore, post };
+}
+
+test('moves an approximate pin to a confident match, biased by its location', async () => {
+  const { dispatch, getState, post } = await createImportedStore(GOOGLE_LIST_CSV, CONFIDENT_RESULT);
+  await dispatch(geocodeQueuedImports());
+  expect(post.mock.calls[0][1].rows).toEqual([
+    { query: 'Park Güell', lat: expect.closeTo(41.4, 1), lon: expect.closeTo(2.15, 1) },
+  ]);
+  expect(selectPlaces(getState())).toMatchObject([
+    { name: 'Park Güell', lat: 41.4, isApproximate: false, externalId: 'way/1' },
+  ]);
+});
+
+test('saves a queued row at a confident match, with its category', async () => {
+  const { dispatch, getState } = await createImportedStore(ADDRESS_CSV, CONFIDENT_RESULT);
+  await dispatch(geocodeQueuedImports());
+  expect(selectPlaces(getState())).toMatchObject([{ name: 'Albertina', category: 'Museum' }]);
+  expect(selectQueuedImports(getState())).toEqual([]);
+});
+
+test.each([GOOGLE_LIST_CSV, ADDRESS_CSV])(
+  'leaves an uncertain match for confirmation (%#)',
+  async (csv) => {
+    const { dispatch, getState } = await createImportedStore(csv, {
+      ...CONFIDENT_RESULT,
+      isConfident: false,
+    });
+    const placesBefore = selectPlaces(getState());
+    await dispatch(geocodeQueuedImports());
+    expect(selectPlaces(getState())).toEqual(placesBefore);
+    expect(selectQueuedImports(getState())).toMatchObject([{ candidates: [CANDIDATE] }]);
+  },
+);
+
+test('leaves a match that duplicates a saved place for confirmation', async () => {
+  const places = [createPlace({ externalId: CANDIDATE.externalId })];
+  const { dispatch, getState } = await createImportedStore(ADDRESS_CSV, CONFIDENT_RESULT, {
+    places,
+  });
+  await dispatch(geocodeQueuedImports());
+  expect(selectPlaces(getState())).toEqual(places);
+  expect(selectQueuedImports(getState())).toHaveLength(1);
+});
+
+test.each([GOOGLE_LIST_CSV, ADDRESS_CSV])('never looks up a private row (%#)', async (csv) => {
+  const { dispatch, post } = await createImportedStore(csv, CONFIDENT_RESULT, {
+    options: { isPrivate: true },
+  });
+  await dispatch(geocodeQueuedImports());
+  expect(post).not.toHaveBeenCalled();
+});
+
+test('keeps a pin that the user moved during the request', async () => {
+  const { dispatch, getState } = await createImportedStore(GOOGLE_LIST_CSV, CONFIDENT_RESULT);
+  const geocoding = dispatch(geocodeQueuedImports());
+  dispatch(updatePlace(selectPlaces(getState())[0].id, { lat: 41.5, isApproximate: false }));
+  await geocoding;
+  expect(selectPlaces(getState())).toMatchObject([{ lat: 41.5 }]);
+});
+
+test('sends 100 rows a request and keeps unmatched rows queued', async () => {
+  const csv = `name\n${Array.from({ length: 150 }, (_, index) => `Place ${index}`).join('\n')}`;
+  const { dispatch, getState, post } = await createImportedStore(csv, {
+    candidates: [],
+    isConfident: false,
+  });
+  await dispatch(geocodeQueuedImports());
+  expect(post.mock.calls.map(([, { rows }]) => rows.length)).toEqual([100, 50]);
+  expect(selectQueuedImports(getState())).toHaveLength(150);
+});
+
+test('keeps rows pending when the request fails', async () => {
+  const { dispatch, getState, post } = await createImportedStore(ADDRESS_CSV, CONFIDENT_RESULT);
+  post.mockRejectedValue(new Error('offline'));
+  await expect(dispatch(geocodeQueuedImports())).rejects.toThrow('offline');
+  expect(selectHasPendingGeocoding(getState())).toBe(true);
+});

@@ -1,0 +1,97 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { geocodeBatch, MAX_BATCH_ROW_COUNT, type GeocodeBatchResult } from '../../api/geocodeBatch';
+import { applyCandidate, type QueuedImport } from '../../domain/import/queuedImport';
+import { getApproximateLocation } from '../../domain/links/featureId';
+import type { Place } from '../../domain/model/place';
+import { createUpsert } from '../../domain/model/records';
+import { DuplicateIndex } from '../../domain/places/DuplicateIndex';
+import { selectPlaces, selectPlacesById } from '../places/placeSelectors';
+import type { AppThunk, RootState } from '../types';
+import { commitImportQueueChange } from './importQueueThunks';
+
+type PendingPlace = Omit<Place, 'lat' | 'lon'>;
+
+/** Returns what to look up for `item`, or null when no automatic look-up is due or allowed. */
+function getPendingPlace(
+  item: QueuedImport | undefined,
+  placesById: ReadonlyMap<string, Place>,
+): PendingPlace | null {
+  if (!item || item.kind === 'link' || item.candidates) return null;
+  if (item.kind === 'row') {
+    return item.fields.isPrivate
+      ? null
+      : { ...item.fields, id: item.id, createdAt: item.createdAt };
+  }
+  const place = placesById.get(item.id);
+  return place?.isApproximate && !place.isPrivate ? place : null;
+}
+
+const selectNextBatch = createSelector(
+  [(state: RootState) => state.importQueue, selectPlacesById],
+  (queue, placesById) => {
+    const batch: PendingPlace[] = [];
+    for (const item of queue.values()) {
+      const place = getPendingPlace(item, placesById);
+      if (place) batch.push(place);
+      if (batch.length === MAX_BATCH_ROW_COUNT) break;
+    }
+    return batch;
+  },
+);
+
+export const selectHasPendingGeocoding = (state: RootState) => selectNextBatch(state).length > 0;
+
+function createBatchRow({ name, address, sourceUrl }: PendingPlace) {
+  const query = address && address !== name ? `${name}, ${address}` : name;
+  return { query, ...(sourceUrl ? getApproximateLocation(sourceUrl) : null) };
+}
+
+function applyResults(
+  batch: readonly PendingPlace[],
+  results: readonly GeocodeBatchResult[],
+): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const exactPlaces = new DuplicateIndex(
+      selectPlaces(state).filter((place) => !place.isApproximate),
+    );
+    const places: Place[] = [];
+    const savedItems: QueuedImport[] = [];
+    const deletedIds: string[] = [];
+
+    batch.forEach(({ id }, index) => {
+      // The user may have edited, hidden or removed the item during the request.
+      const item = state.importQueue.get(id);
+      const pendingPlace = getPendingPlace(item, state.atlas.place);
+      if (!item || !pendingPlace) return;
+
+      const { candidates = [], isConfident = false } = results[index] ?? {};
+      const place = isConfident && candidates[0] && applyCandidate(pendingPlace, candidates[0]);
+      if (place && !exactPlaces.find(place)) {
+        exactPlaces.add(place);
+        places.push(place);
+        deletedIds.push(id);
+      } else if (item.kind === 'pin' && candidates.length === 0) {
+        deletedIds.push(id);
+      } else {
+        savedItems.push({ ...item, candidates });
+      }
+    });
+    const changes = places.map((place) => createUpsert('place', place));
+    dispatch(commitImportQueueChange({ savedItems, deletedIds }, changes));
+  };
+}
+
+/**
+ * Geocodes the queued rows and approximate pins that are not private. A confident match is saved,
+ * unless it duplicates a place; any other match waits for the user's confirmation.
+ */
+export function geocodeQueuedImports(signal?: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    while (selectHasPendingGeocoding(getState())) {
+      const batch = selectNextBatch(getState());
+      dispatch(applyResults(batch, await geocodeBatch(api, batch.map(createBatchRow), signal)));
+    }
+  };
+}
