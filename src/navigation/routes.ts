@@ -37,7 +37,7 @@ export type StackParamList = {
   PartnerLocations: undefined;
   PartnerPlaceDetails: { placeId: string };
 
-  FileImport: undefined;
+  FileImport: { isRestore?: boolean } | undefined;
   Export: undefined;
 };
 
