@@ -24,11 +24,16 @@ export function createUnauthorizedError(): ApiError {
   return new ApiError(401, 'unauthorized', 'The bearer token is missing, expired or revoked');
 }
 
-/** Describes the first issue of `error` as "path: message". */
-export function formatValidationError(error: z.ZodError): string {
-  const [issue] = error.issues;
+/** Describes the first issue as "path: message". For a union, that is its first option's issue. */
+export function formatValidationIssues(
+  [issue]: z.ZodError['issues'],
+  parentPath: PropertyKey[] = [],
+): string {
   if (!issue) return 'Invalid input';
-  return issue.path.length > 0 ? `${issue.path.join('.')}: ${issue.message}` : issue.message;
+  const path = [...parentPath, ...issue.path];
+  if (issue.code === 'invalid_union' && issue.errors[0])
+    return formatValidationIssues(issue.errors[0], path);
+  return path.length > 0 ? `${path.join('.')}: ${issue.message}` : issue.message;
 }
 
 function convertToApiError(error: Error, logger: Logger): ApiError {

@@ -1,5 +1,5 @@
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
-import { ApiError, errorSchema, formatValidationError } from './errors.js';
+import { ApiError, errorSchema, formatValidationIssues } from './errors.js';
 
 /** The `security` value of a route that needs a session. */
 export const BEARER_SECURITY = [{ bearerAuth: [] }];
@@ -9,7 +9,7 @@ export function createRouter() {
   return new OpenAPIHono({
     defaultHook: (result) => {
       if (!result.success) {
-        throw new ApiError(400, 'invalid_request', formatValidationError(result.error));
+        throw new ApiError(400, 'invalid_request', formatValidationIssues(result.error.issues));
       }
     },
   });

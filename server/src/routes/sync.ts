@@ -1,4 +1,4 @@
-import { createRoute, z } from '@hono/zod-openapi';
+import { createRoute } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
 import { createSessionMiddleware } from '../http/middleware.js';
 import {
@@ -9,7 +9,12 @@ import {
   describeJsonResponse,
   SESSION_ERROR_RESPONSES,
 } from '../http/router.js';
-import { pullResponseSchema, pushRequestSchema, pushResponseSchema } from '../schemas/sync.js';
+import {
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '../schemas/sync.js';
 import { pullChanges } from '../services/sync/pull.js';
 import { pushChanges } from '../services/sync/push.js';
 
@@ -51,16 +56,16 @@ export function createSyncRoutes(dependencies: Dependencies) {
       path: '/sync/pull',
       operationId: 'pullChanges',
       ...sessionOptions,
-      request: { query: z.object({ since: z.string().optional() }) },
+      request: { query: pullQuerySchema },
       responses: {
         200: describeJsonResponse(pullResponseSchema, 'One page of changes'),
         ...SYNC_ERROR_RESPONSES,
       },
     }),
     async (context) => {
-      const { since } = context.req.valid('query');
+      const { userId } = context.var.session;
       return context.json(
-        await pullChanges(dependencies.db, context.var.session.userId, since),
+        await pullChanges(dependencies.db, userId, context.req.valid('query')),
         200,
       );
     },

@@ -25,7 +25,7 @@ function createChangeSchema<Type extends string, Data extends z.ZodType>(type: T
     id: idSchema,
     updatedAt: updatedAtSchema,
     deleted: z.boolean(),
-    data: data.nullish(),
+    data: z.union([data, z.null()]).optional(),
   });
 }
 
@@ -86,6 +86,14 @@ export const pushResponseSchema = z
   })
   .openapi('PushResponse');
 
+export const pullQuerySchema = z.object({
+  since: z.string().optional(),
+  restartPartner: z
+    .enum(['true', 'false'])
+    .optional()
+    .openapi({ description: "Sends the partner's records from the start, whatever `since` says" }),
+});
+
 export const pullResponseSchema = z
   .object({
     changes: z.array(changeSchema),
@@ -101,4 +109,5 @@ export type Change = z.infer<typeof changeSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
+export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;

@@ -39,7 +39,7 @@ export function createRetraction(id: string, visibilityVersion = 1) {
   return { type: 'place', id, updatedAt: createTimestamp(1), visibilityVersion, retracted: true };
 }
 
-export function createTombstone<Change>(change: Change) {
+export function createTombstone<Change extends object>(change: Change) {
   return { ...change, updatedAt: createTimestamp(1), deleted: true, data: null };
 }
 

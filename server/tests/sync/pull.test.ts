@@ -104,6 +104,16 @@ test("restarts the partner's changes when the same pair links again", async () =
   expect(secondPage.partnerChanges).toEqual([place]);
 });
 
+test("repeats only the partner's changes with restartPartner", async () => {
+  const { owner, partner } = await createPair(server);
+  const partnerPlace = createPlaceChange();
+  await pushChanges(owner, [createPlaceChange()]);
+  await pushChanges(partner, [partnerPlace]);
+  const { cursor } = await pullPage(owner);
+  const { body } = await owner.get(`/sync/pull?since=${cursor}&restartPartner=true`);
+  expect(body).toMatchObject({ changes: [], partnerChanges: [partnerPlace] });
+});
+
 test('answers a cursor of an old epoch with 410 on pull and push', async () => {
   const user = await server.createUser();
   const { cursor } = await pullPage(user);

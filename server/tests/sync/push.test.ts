@@ -48,7 +48,7 @@ describe('storing', () => {
   test('keeps no content in a tombstone', async () => {
     const place = createPlaceChange();
     await pushChanges(user, [place]);
-    await pushChanges(user, [{ ...createTombstone(place), data: place.data }]);
+    await pushChanges(user, [{ ...place, updatedAt: createTimestamp(1), deleted: true }]);
     expect((await pullPage(user)).changes).toEqual([createTombstone(place)]);
   });
 
@@ -112,6 +112,13 @@ describe('rejections', () => {
 
   test('rejects changes that are not objects', async () => {
     expect((await pushChanges(user, [null, 1, 'text', []])).rejected).toHaveLength(4);
+  });
+
+  test('rejects a place with a million invalid tags', async () => {
+    const { rejected } = await pushChanges(user, [
+      createPlaceChange({ tags: Array(1_000_000).fill(0) }),
+    ]);
+    expect(rejected).toMatchObject([{ reason: 'invalid' }]);
   });
 
   test('rejects a deeply nested trip', async () => {

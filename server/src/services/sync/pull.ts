@@ -6,7 +6,7 @@ import {
   type RevisionRange,
 } from '../../db/recordQueries.js';
 import { createUnauthorizedError } from '../../http/errors.js';
-import type { Change, PullResponse } from '../../schemas/sync.js';
+import type { Change, PullQuery, PullResponse } from '../../schemas/sync.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
 import { convertToChange, SHARED_TYPES } from './recordVersion.js';
 
@@ -49,7 +49,7 @@ async function readPage(db: Database, range: RevisionRange, capacity: PageCapaci
 export async function pullChanges(
   db: Database,
   userId: string,
-  since: string | undefined,
+  { since, restartPartner }: PullQuery,
 ): Promise<PullResponse> {
   const latest = await findLatestRevisions(db, userId);
   if (!latest) throw createUnauthorizedError();
@@ -63,9 +63,10 @@ export async function pullChanges(
   };
   const ownPage = await readPage(db, ownRange, PAGE_CAPACITY);
 
+  const canResumePartner = cursor?.partnershipId === partnershipId && restartPartner !== 'true';
   const partnerRange = partner && {
     ownerId: partner.id,
-    afterRevision: cursor?.partnershipId === partnershipId ? cursor.partnerRevision : 0,
+    afterRevision: canResumePartner ? cursor.partnerRevision : 0,
     throughRevision: partner.revision,
     types: SHARED_TYPES,
   };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatValidationError } from '../../http/errors.js';
+import { formatValidationIssues } from '../../http/errors.js';
 import {
   recordChangeSchema,
   retractionSchema,
@@ -30,7 +30,7 @@ export function validateChanges(inputs: unknown[], serverTime: Date) {
       rejected.push({ ...identitySchema.parse(input), reason, message });
     const { data: change, error } = parseChange(input);
     if (error) {
-      rejectInput('invalid', formatValidationError(error));
+      rejectInput('invalid', formatValidationIssues(error.issues));
     } else if (!('retracted' in change) && !change.deleted && !change.data) {
       rejectInput('invalid', 'data: Required unless deleted is true');
     } else if (Date.parse(change.updatedAt) > serverTime.getTime() + MAX_CLOCK_SKEW_MS) {
