@@ -3,7 +3,7 @@ const prettierConfig = require('eslint-config-prettier');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**', 'integration/**'];
 
 const DEV_IMPORTS = { regex: '(^|/)dev/', message: 'src must not import from dev/.' };
 const DEVICE_IMPORTS = {

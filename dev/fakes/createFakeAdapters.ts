@@ -1,22 +1,11 @@
-import SQLite from 'better-sqlite3';
-import { drizzle } from 'drizzle-orm/better-sqlite3';
-
 import type { Adapters } from '../../src/adapters/types';
-import { migrateDatabase, type AppDatabase } from '../../src/db/database';
-import { createFakeServices } from './createFakeServices';
+import { createHeadlessAdapters } from './createHeadlessAdapters';
 import { FakeDatePicker, FakeMapMarker, FakeMapView } from './fakeViews';
 
-/**
- * Adapters for Jest. `openDatabase` returns the same in-memory database on every call, so a second
- * store on the same adapters behaves like the app after a restart.
- */
+/** Adapters for Jest tests that render screens. */
 export function createFakeAdapters() {
-  const database: AppDatabase = drizzle(new SQLite(':memory:'));
-  const migration = migrateDatabase(database);
   return {
-    ...createFakeServices(),
-    openDatabase: () => migration.then(() => database),
-    apiBaseUrl: 'http://api.pinfolio.test',
+    ...createHeadlessAdapters(),
     isMapAvailable: true,
     MapView: FakeMapView,
     MapMarker: FakeMapMarker,

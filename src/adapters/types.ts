@@ -1,9 +1,11 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 import type { Storage } from 'redux-persist';
 
 import type { AppDatabase } from '../db/database';
 import type { Coordinates } from '../domain/geo/coordinates';
+import type { ConnectSocket } from '../sync/socket';
 import type { MapMarkerProps, MapViewProps } from './map/types';
 
 export type Unsubscribe = () => void;
@@ -127,6 +129,9 @@ export interface Adapters {
   /** Resolves to the migrated database. Rejects when it cannot be opened. */
   openDatabase: () => Promise<AppDatabase>;
   apiBaseUrl: string;
+  /** Replace HTTP and Socket.IO, for a server that runs in the same process. */
+  apiTransport?: AxiosAdapter;
+  connectSocket?: ConnectSocket;
   preferenceStorage: Storage;
   secureStore: SecureStore;
   clock: Clock;

@@ -118,12 +118,12 @@ export function createOutboxRepository(database: AppDatabase) {
     },
 
     /** Lists the oldest pushable records. */
-    listPending(limit: number): PendingRecord[] {
+    listPending(afterSequence: number, limit: number): PendingRecord[] {
       return database
         .select({ sequence: outbox.sequence, row: records })
         .from(outbox)
         .innerJoin(records, isRecordOfOutboxRow)
-        .where(and(isPushable, isNull(outbox.rejectionMessage)))
+        .where(and(gt(outbox.sequence, afterSequence), isPushable, isNull(outbox.rejectionMessage)))
         .orderBy(outbox.sequence)
         .limit(limit)
         .all()

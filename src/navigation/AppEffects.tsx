@@ -1,8 +1,10 @@
+import { useBackgroundSync } from '../hooks/useBackgroundSync';
 import { useQueueGeocoding } from '../hooks/useQueueGeocoding';
 import { useSearchIndexing } from '../hooks/useSearchIndexing';
 
 /** Mounts each feature's background hook once, inside the store and navigation providers. */
 export function AppEffects() {
+  useBackgroundSync();
   useSearchIndexing();
   useQueueGeocoding();
   return null;

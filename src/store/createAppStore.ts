@@ -6,6 +6,7 @@ import { createPublicApiClient, createSessionApiClient } from '../api/client';
 import { createRepositories } from '../db/repositories';
 import { createRootReducer } from './rootReducer';
 import { INITIAL_SESSION, sessionChanged } from './session/sessionSlice';
+import { endSession } from './session/signOutThunks';
 import { createTokenStore } from './session/tokenStore';
 import type { ThunkDependencies } from './types';
 
@@ -20,16 +21,17 @@ export async function createAppStore(adapters: Adapters) {
   // The iOS keychain outlives the app, so a token without an account is from an earlier install.
   if (account) await tokenStore.loadToken();
 
-  const apiOptions = { baseUrl: adapters.apiBaseUrl };
+  const apiOptions = { baseUrl: adapters.apiBaseUrl, transport: adapters.apiTransport };
   const dependencies: ThunkDependencies = {
     adapters,
     database,
     repositories,
     tokenStore,
+    listeners: createListenerMiddleware(),
     publicApi: createPublicApiClient(apiOptions),
     api: createSessionApiClient(apiOptions, {
       getToken: tokenStore.getToken,
-      onTokenRejected: () => store.dispatch(sessionChanged({ status: 'expired' })),
+      onTokenRejected: () => store.dispatch(endSession('expired')),
     }),
   };
 
@@ -53,7 +55,7 @@ export async function createAppStore(adapters: Adapters) {
         // Both checks walk the whole atlas on each action, and the atlas is held in maps.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(createListenerMiddleware().middleware),
+      }).prepend(dependencies.listeners.middleware),
   });
 
   const persistor = await new Promise<Persistor>((resolve) => {

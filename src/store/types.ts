@@ -1,4 +1,4 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { ListenerMiddlewareInstance, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import type { Adapters } from '../adapters/types';
 import type { ApiClient } from '../api/client';
@@ -16,6 +16,7 @@ export interface ThunkDependencies {
   /** For the sign-in routes. */
   publicApi: ApiClient;
   tokenStore: TokenStore;
+  listeners: ListenerMiddlewareInstance;
 }
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;

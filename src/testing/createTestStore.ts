@@ -1,4 +1,4 @@
-import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { createHeadlessAdapters } from '../../dev/fakes/createHeadlessAdapters';
 import type { Place } from '../domain/model/place';
 import { createUpsert } from '../domain/model/records';
 import { commitChanges } from '../store/atlas/commitChanges';
@@ -7,7 +7,7 @@ import { createAppStore } from '../store/createAppStore';
 /** Creates the real store on fake adapters. Pass earlier `adapters` to simulate a restart. */
 export async function createTestStore({
   places = [] as Place[],
-  adapters = createFakeAdapters(),
+  adapters = createHeadlessAdapters(),
 } = {}) {
   const { store } = await createAppStore(adapters);
   store.dispatch(commitChanges(places.map((place) => createUpsert('place', place))));

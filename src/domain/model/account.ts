@@ -6,4 +6,6 @@ export interface Account {
 
 export interface Partnership {
   partner: Account | null;
+  incomingInvites: { id: string; from: Account }[];
+  outgoingInvite: { id: string; toEmail: string } | null;
 }
