@@ -1,11 +1,13 @@
-import { getTableName, sql } from 'drizzle-orm';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Transaction } from './client.js';
 import type { towns, venues } from './schema/placeData.js';
 
 type PlaceTable = typeof towns | typeof venues;
 
-const INSERT_BATCH_SIZE = 2_000;
+const INSERT_BATCH_SIZE = 1_000;
 const PLACE_DATA_LOCK_KEY = 7_460_301;
 
 /** The temporary table that `stageRows` fills. It may be updated before `swapStagedTable`. */
@@ -16,17 +18,34 @@ export async function lockPlaceData(transaction: Transaction): Promise<void> {
   await transaction.execute(sql`select pg_advisory_xact_lock(${PLACE_DATA_LOCK_KEY})`);
 }
 
+async function* createBatches(rows: AsyncIterable<object> | Iterable<object>) {
+  let batch: object[] = [];
+  for await (const row of rows) {
+    batch.push(row);
+    if (batch.length < INSERT_BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+    // Lets the previous batch reach the socket before the next one is generated.
+    await setImmediate();
+  }
+  yield batch;
+}
+
 /** Sends `rows` as one JSON parameter, which is several times faster than a VALUES list. */
-async function insertBatch(transaction: Transaction, rows: object[]): Promise<void> {
-  const columnNames = new Map(Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)]));
-  const records = rows.map((row) =>
-    Object.fromEntries(
-      Object.entries(row).map(([key, value]) => [columnNames.get(key) ?? key, value]),
-    ),
+async function insertBatch(
+  transaction: Transaction,
+  table: PlaceTable,
+  rows: object[],
+): Promise<void> {
+  const fields = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+  const columnNames = Object.keys(getTableColumns(table)).map((key) =>
+    sql.identifier(toSnakeCase(key)),
   );
   await transaction.execute(sql`
-    insert into ${STAGED_ROWS}
-    select * from json_populate_recordset(null::${STAGED_ROWS}, ${JSON.stringify(records)})`);
+    insert into ${STAGED_ROWS} ${columnNames}
+    select * from json_to_recordset(${JSON.stringify(rows)}) as input(${sql.join(fields, sql`, `)})`);
 }
 
 /** Streams `rows` into `STAGED_ROWS`, which has the columns of `table`. */
@@ -41,14 +60,11 @@ export async function stageRows<Table extends PlaceTable>(
   await transaction.execute(
     sql`create temporary table ${STAGED_ROWS} (like ${table}) on commit drop`,
   );
-  let batch: object[] = [];
-  for await (const row of rows) {
-    batch.push(row);
-    if (batch.length < INSERT_BATCH_SIZE) continue;
-    await insertBatch(transaction, batch);
-    batch = [];
+  // The stream reads one batch ahead, so rows are generated while PostgreSQL inserts.
+  for await (const batch of Readable.from(createBatches(rows), { highWaterMark: 2 })) {
+    await insertBatch(transaction, table, batch as object[]);
   }
-  await insertBatch(transaction, batch);
+  await transaction.execute(sql`analyze ${STAGED_ROWS} (external_id, search_names)`);
 }
 
 async function copyIndexes(transaction: Transaction, tableName: string): Promise<void> {
@@ -61,7 +77,7 @@ async function copyIndexes(transaction: Transaction, tableName: string): Promise
 }
 
 /**
- * Replaces `table` with the staged rows, one per `externalId`, and returns their count. The new table
+ * Replaces `table` with the staged rows and returns their count. The new table
  * is indexed beside the old one, so readers wait only from the final DROP until the commit.
  */
 export async function swapStagedTable(
@@ -70,10 +86,9 @@ export async function swapStagedTable(
 ): Promise<number> {
   const newTable = sql`staging.${table}`;
   await transaction.execute(sql`create schema staging; create table ${newTable} (like ${table})`);
-  const { rowCount } = await transaction.execute(sql`
-    insert into ${newTable}
-    select * from (select distinct on (external_id collate "C") * from ${STAGED_ROWS}) as unique_rows
-    order by notability desc`);
+  const { rowCount } = await transaction.execute(
+    sql`insert into ${newTable} select * from ${STAGED_ROWS} order by notability desc`,
+  );
   await copyIndexes(transaction, getTableName(table));
   await transaction.execute(sql`analyze ${newTable}`);
   await transaction.execute(

@@ -4,6 +4,7 @@ import { towns, venues } from '../../db/schema/placeData.js';
 import type { Coordinates } from '../geo/coordinates.js';
 import { PLACE_COLUMNS, type PlaceKind, type PlaceRow } from '../places/placeResult.js';
 import {
+  CELL_LEVELS,
   getContextLexeme,
   getNameLexeme,
   getSurroundingCellLexemes,
@@ -17,7 +18,6 @@ export type CandidateQueries = Record<PlaceKind, string[]>;
 
 const ROWS_PER_QUERY = 25;
 const TABLES = { town: towns, venue: venues };
-const BIAS_CELL_LEVELS: Record<PlaceKind, CellLevel[]> = { town: [2], venue: [0, 1, 2] };
 
 export function joinAlternatives(operands: readonly string[]): string {
   return `(${[...new Set(operands)].join('|')})`;
@@ -58,7 +58,7 @@ export function createCandidateQueries(
     tokenQuery,
     `${tokenQuery}&${createWholeNameQuery(tokens)}`,
     ...(bias
-      ? BIAS_CELL_LEVELS[kind].map((level) => `${tokenQuery}&${createAreaQuery([bias], level)}`)
+      ? CELL_LEVELS[kind].map((level) => `${tokenQuery}&${createAreaQuery([bias], level)}`)
       : []),
   ];
   return { town: createQueries('town'), venue: createQueries('venue') };

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo/coordinates.js';
+import type { PlaceKind } from '../places/placeResult.js';
 
 /*
  * The lexemes of the `search_terms` column. Normalised words hold only letters and digits, so the
@@ -16,7 +17,7 @@ const MAX_WHOLE_NAME_LENGTH = 60;
 /** From the finest level to the coarsest. Each size divides 360. */
 const CELL_SIZES_DEGREES = [0.02, 0.25, 2] as const;
 export type CellLevel = 0 | 1 | 2;
-const CELL_LEVELS: CellLevel[] = [0, 1, 2];
+export const CELL_LEVELS: Record<PlaceKind, CellLevel[]> = { town: [2], venue: [0, 1, 2] };
 
 /** Truncates by code point, because PostgreSQL rejects half of a surrogate pair. */
 function truncateText(text: string, maxLength: number): string {
@@ -41,8 +42,8 @@ function getCellLexeme({ lat, lon }: Coordinates, level: CellLevel): string {
 }
 
 /** Returns the cell that contains `point` at each level. */
-export function getContainingCellLexemes(point: Coordinates): string[] {
-  return CELL_LEVELS.map((level) => getCellLexeme(point, level));
+export function getContainingCellLexemes(point: Coordinates, kind: PlaceKind): string[] {
+  return CELL_LEVELS[kind].map((level) => getCellLexeme(point, level));
 }
 
 /** Returns the 2 × 2 cells nearest to `point`, which cover at least half a cell on each side. */

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo/coordinates.js';
+import type { PlaceKind } from '../places/placeResult.js';
 import {
   getContainingCellLexemes,
   getContextLexeme,
@@ -12,8 +13,12 @@ export const NAME_SEPARATOR = '|';
 
 /** Short prefixes of alternate names would match most large cities, which have hundreds. */
 const MIN_ALTERNATE_PREFIX_LENGTH = 4;
+/** Below this, alternate names match only by whole words, which keeps the index small. */
+const MIN_MAJOR_NOTABILITY = 0.6;
 
 interface SearchablePlace extends Coordinates {
+  kind: PlaceKind;
+  notability: number;
   name: string;
   alternateNames: readonly string[];
   /** Context whose words match from their first letter, such as a venue's city. */
@@ -34,10 +39,12 @@ function getPrefixes(word: string, minLength: number): string[] {
   return prefixes;
 }
 
-function getNameLexemes(name: string, nameIndex: number): string[] {
+function getNameLexemes(name: string, minPrefixLength: number): string[] {
   const words = name.split(' ');
-  const minLength = nameIndex === 0 ? 1 : MIN_ALTERNATE_PREFIX_LENGTH;
-  return [getWholeNameLexeme(words), ...words.flatMap((word) => getPrefixes(word, minLength))];
+  return [
+    getWholeNameLexeme(words),
+    ...words.flatMap((word) => getPrefixes(word, minPrefixLength)),
+  ];
 }
 
 /** Returns the values of the columns that `searchPlaces` reads. */
@@ -48,10 +55,17 @@ export function createSearchColumns(place: SearchablePlace) {
   const prefixWords = splitWords(place.prefixContext);
   const wholeWords = splitWords(place.wholeWordContext);
   const contextPrefixes = [...prefixWords.flatMap((word) => getPrefixes(word, 1)), ...wholeWords];
+  const [primaryName = '', ...alternateNames] = names;
+  const isMajorPlace = place.notability >= MIN_MAJOR_NOTABILITY;
   const lexemes = new Set([
-    ...names.flatMap(getNameLexemes),
+    ...getNameLexemes(primaryName, 1),
+    ...alternateNames.flatMap((name) =>
+      isMajorPlace
+        ? getNameLexemes(name, MIN_ALTERNATE_PREFIX_LENGTH)
+        : name.split(' ').map(getNameLexeme),
+    ),
     ...contextPrefixes.map(getContextLexeme),
-    ...getContainingCellLexemes(place),
+    ...getContainingCellLexemes(place, place.kind),
   ]);
   return {
     searchNames: names.join(NAME_SEPARATOR),

@@ -9,13 +9,14 @@ const MAX_CORRECTABLE_LENGTH = 30;
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const LAST_CODE_POINT = '\u{10FFFF}';
 
-/** Adds the words of the staged rows to the vocabulary. */
+/** Adds the Latin words of the staged rows to the vocabulary. */
 export async function addStagedWords(transaction: Transaction): Promise<void> {
   await transaction.execute(sql`
     insert into ${searchWords}
     select distinct word collate "C"
     from ${STAGED_ROWS},
       string_to_table(replace(search_names, ${NAME_SEPARATOR}, ' ') || ' ' || search_context, ' ') as word
+    where word collate "C" ~ '^[a-z]{3,}$'
     order by 1
     on conflict do nothing`);
 }

@@ -22,6 +22,13 @@ async function* generateVenueRows(transaction: Transaction, inputs: RegionInput[
   for await (const venue of inputs) yield createVenueRow(venue, cityIndex);
 }
 
+/** Neighbouring extracts overlap at their borders. */
+async function deleteDuplicateRows(transaction: Transaction): Promise<void> {
+  await transaction.execute(sql`
+    delete from ${STAGED_ROWS} as duplicate using ${STAGED_ROWS} as original
+    where duplicate.external_id = original.external_id and duplicate.ctid > original.ctid`);
+}
+
 /** A name that many venues share belongs to a chain or is generic, in any language. */
 async function demoteCommonNames(transaction: Transaction): Promise<void> {
   await transaction.execute(sql`
@@ -40,6 +47,7 @@ export function replaceRegion(db: Database, input: RegionInput) {
     await lockPlaceData(transaction);
     const previousRegion = await getRegion(transaction);
     await stageRows(transaction, venues, generateVenueRows(transaction, input.venues));
+    await deleteDuplicateRows(transaction);
     await demoteCommonNames(transaction);
     await addStagedWords(transaction);
     await transaction.delete(regions);

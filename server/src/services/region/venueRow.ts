@@ -53,6 +53,8 @@ export function createVenueRow(
     notability,
     openingHours,
     ...createSearchColumns({
+      kind: 'venue',
+      notability,
       name,
       alternateNames,
       lat,

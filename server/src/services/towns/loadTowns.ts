@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/client.js';
 import { townDatasets, towns } from '../../db/schema/placeData.js';
 import { lockPlaceData, stageRows, swapStagedTable } from '../../db/stagedTable.js';
-import { getCountrySearchText } from '../geo/countries.js';
+import { getCountryAliases, getCountryName } from '../geo/countries.js';
 import { createSearchColumns } from '../geocoding/searchColumns.js';
 import { addStagedWords } from '../geocoding/spelling.js';
 import { formatPosition } from '../places/position.js';
@@ -25,6 +25,7 @@ function getNotability(population: number, isDistrict: boolean): number {
 function createTownRow(town: TownInput, parent: TownInput | undefined): typeof towns.$inferSelect {
   const { name, lat, lon, region, countryCode, timezone, population } = town;
   const isDistrict = town.isSection || parent !== undefined;
+  const notability = getNotability(population, isDistrict);
   const regionAbbreviation = town.adminCodes[0]?.match(REGION_ABBREVIATION_PATTERN)?.[0];
   return {
     externalId: `geonames:${town.geonameId}`,
@@ -38,11 +39,16 @@ function createTownRow(town: TownInput, parent: TownInput | undefined): typeof t
     timezone,
     population,
     isDistrict,
-    notability: getNotability(population, isDistrict),
+    notability,
     ...createSearchColumns({
-      ...town,
-      prefixContext: [parent?.name, region, getCountrySearchText(countryCode)].join(' '),
-      wholeWordContext: regionAbbreviation ?? '',
+      kind: 'town',
+      notability,
+      name,
+      alternateNames: town.alternateNames,
+      lat,
+      lon,
+      prefixContext: [parent?.name, region, getCountryName(countryCode)].join(' '),
+      wholeWordContext: [regionAbbreviation, getCountryAliases(countryCode)].join(' '),
     }),
   };
 }
