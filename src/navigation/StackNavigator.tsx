@@ -11,12 +11,14 @@ import { PartnerLocationsScreen } from '../screens/partner/PartnerLocationsScree
 import { PartnerPlaceDetailsScreen } from '../screens/partner/PartnerPlaceDetailsScreen';
 import { PlaceDetailsScreen } from '../screens/place/PlaceDetailsScreen';
 import { PlaceFormScreen } from '../screens/place/PlaceFormScreen';
-import { CompareScreen } from '../screens/ranking/CompareScreen';
-import { LogVisitScreen } from '../screens/ranking/LogVisitScreen';
+import { CompareScreen } from '../screens/ranking/compare/CompareScreen';
 import { RankVisitedScreen } from '../screens/ranking/RankVisitedScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { AddToTripScreen } from '../screens/trips/AddToTripScreen';
 import { TripPlannerScreen } from '../screens/trips/TripPlannerScreen';
+import { EditVisitScreen } from '../screens/visit/EditVisitScreen';
+import { LogVisitScreen } from '../screens/visit/LogVisitScreen';
+import { useAppSelector } from '../store/hooks';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,8 +29,12 @@ const Stack = createNativeStackNavigator<StackParamList>();
  * and toasts on iOS, so only Compare, which opens none, is presented as one.
  */
 export function StackNavigator() {
+  const isOnboardingComplete = useAppSelector((state) => state.preferences.isOnboardingComplete);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      initialRouteName={isOnboardingComplete ? 'Tabs' : 'Onboarding'}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="PlaceDetails" component={PlaceDetailsScreen} />
@@ -45,6 +51,7 @@ export function StackNavigator() {
         <Stack.Screen name="PlaceForm" component={PlaceFormScreen} />
         <Stack.Screen name="ImportLink" component={ImportLinkScreen} />
         <Stack.Screen name="LogVisit" component={LogVisitScreen} />
+        <Stack.Screen name="EditVisit" component={EditVisitScreen} />
         <Stack.Screen name="AddToTrip" component={AddToTripScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
       </Stack.Group>

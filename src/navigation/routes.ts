@@ -24,8 +24,9 @@ export type StackParamList = {
   ImportQueue: undefined;
 
   LogVisit: { placeId: string; datePlanId?: string };
-  Compare: { placeId: string; nextPlaceIds?: string[] };
-  RankVisited: undefined;
+  EditVisit: { visitId: string };
+  Compare: { placeId: string; nextPlaceIds?: string[]; isJustVisited?: boolean };
+  RankVisited: { category?: Category } | undefined;
 
   TripPlanner: { tripId?: string } | undefined;
   AddToTrip: { placeId: string };

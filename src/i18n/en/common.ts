@@ -58,6 +58,15 @@ export const common = {
     discard: 'Discard',
     keepEditing: 'Keep editing',
   },
+  share: {
+    action: 'Share image',
+    privacy: 'Private places are left out.',
+    failed: 'Couldn’t share the image. Try again.',
+    tagline: 'My travel atlas',
+    totalsSheetTitle: 'Share your totals',
+    totalsOverline: 'My journal',
+    totalsTitle: 'Everywhere I’ve been',
+  },
   units: {
     meters: '{{value}} m',
     kilometers: '{{value}} km',

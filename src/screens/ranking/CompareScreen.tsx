@@ -1,5 +1,0 @@
-import { Header } from '../../components/Header';
-
-export function CompareScreen() {
-  return <Header title="Compare" hasBackButton />;
-}

@@ -1,5 +1,0 @@
-import { Header } from '../../components/Header';
-
-export function LogVisitScreen() {
-  return <Header title="LogVisit" hasBackButton />;
-}
