@@ -10,7 +10,7 @@ import type { MapMarkerProps, MapViewProps } from './map/types';
 
 export type Unsubscribe = () => void;
 
-/** `denied` means that the system no longer prompts, so only its settings can grant access. */
+/** `undetermined` means that a request prompts. After `denied`, offer the system settings. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export interface Permission {
@@ -51,7 +51,9 @@ export interface ScheduledNotification extends NotificationPayload {
 }
 
 export interface Notifier extends Permission {
+  /** `at` must be in the future. */
   schedule: (at: Date, payload: NotificationPayload) => Promise<void>;
+  /** Also removes the notification if it has been delivered. */
   cancel: (id: string) => Promise<void>;
   /** Returns the notifications that have not been delivered yet. */
   getScheduled: () => Promise<ScheduledNotification[]>;

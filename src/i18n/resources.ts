@@ -1,6 +1,7 @@
 import { account } from './en/account';
 import { common } from './en/common';
 import { dates } from './en/dates';
+import { device } from './en/device';
 import { files } from './en/files';
 import { importLink } from './en/importLink';
 import { journal } from './en/journal';
@@ -17,6 +18,7 @@ export const englishResources = {
   account,
   common,
   dates,
+  device,
   files,
   importLink,
   journal,

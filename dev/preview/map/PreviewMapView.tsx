@@ -6,10 +6,10 @@ import { createContext, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import type { MapViewProps } from '../../../src/adapters/map/types';
-import { useMapCamera } from '../../../src/adapters/map/useMapCamera';
+import { CAMERA_ANIMATION_MS, useMapCamera } from '../../../src/adapters/map/useMapCamera';
 import type { Coordinates } from '../../../src/domain/geo/coordinates';
 import { DEFAULT_POSITION } from '../../fakes/fakeLocation';
-import { ANIMATION_DURATION_MS, getRegion, showRegion } from './camera';
+import { getRegion, showRegion } from './camera';
 import { createCollection, createFeature, toPosition } from './geoJson';
 import { createMapLayers } from './mapLayers';
 import {
@@ -102,12 +102,12 @@ export function PreviewMapView({ ref, ...props }: MapViewProps) {
 
   const visibleArea = { top, right, bottom, left };
   useMapCamera(ref, map !== null, {
-    animateToRegion: (region) => map && showRegion(map, region, ANIMATION_DURATION_MS, visibleArea),
+    animateToRegion: (region) => map && showRegion(map, region, CAMERA_ANIMATION_MS, visibleArea),
     animateToCenter: (center) =>
       map?.easeTo({
         center: toPosition(center),
         offset: [(left - right) / 2, (top - bottom) / 2],
-        duration: ANIMATION_DURATION_MS,
+        duration: CAMERA_ANIMATION_MS,
       }),
   });
 

@@ -4,7 +4,6 @@ import type { MapPadding, MapRegion } from '../../../src/adapters/map/types';
 import type { Coordinates } from '../../../src/domain/geo/coordinates';
 
 const MAX_MERCATOR_LAT = 85;
-export const ANIMATION_DURATION_MS = 350;
 
 export function toCoordinates(position: LngLat): Coordinates {
   return { lat: position.lat, lon: position.wrap().lng };

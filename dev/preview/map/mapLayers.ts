@@ -2,8 +2,6 @@ import type { ExpressionSpecification, LayerSpecification } from 'maplibre-gl';
 
 import { darkMapColors, lightMapColors } from '../../../src/styles/mapColors';
 
-const LIGHT_COLORS = { ...lightMapColors, park: '#CFE4C0', street: '#FFFFFF' };
-const DARK_COLORS = { ...darkMapColors, park: '#1D3F37', street: '#2F454F' };
 const USER_LOCATION_COLOR = '#1A73E8';
 /** At the latitude of Washington. */
 const METERS_PER_PIXEL_AT_ZOOM_0 = 60_900;
@@ -20,7 +18,7 @@ function getGroundWidth(meters: ExpressionSpecification | number): ExpressionSpe
 }
 
 export function createMapLayers(isDark: boolean): LayerSpecification[] {
-  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const colors = isDark ? darkMapColors : lightMapColors;
   return [
     { id: 'water', type: 'background', paint: { 'background-color': colors.water } },
     { id: 'land', type: 'fill', source: 'countries', paint: { 'fill-color': colors.land } },
@@ -29,6 +27,13 @@ export function createMapLayers(isDark: boolean): LayerSpecification[] {
       type: 'line',
       source: 'countries',
       paint: { 'line-color': colors.border, 'line-width': 0.7 },
+    },
+    {
+      id: 'sketchLand',
+      type: 'fill',
+      source: 'sketchLand',
+      minzoom: 8,
+      paint: { 'fill-color': colors.land },
     },
     {
       id: 'grid',

@@ -29,9 +29,10 @@ function createSource(features: Feature[]): SourceSpecification {
 }
 
 export function createMapSources(): Record<string, SourceSpecification> {
-  const { rivers, parks, avenues } = washingtonSketch;
+  const { land, rivers, parks, avenues } = washingtonSketch;
   return {
     countries: createSource(getCountryRings(worldAtlas).map(createPolygon)),
+    sketchLand: createSource([createPolygon(land)]),
     parks: createSource(parks.map(createPolygon)),
     avenues: createSource(avenues.map((points) => createLine(points))),
     rivers: createSource(

@@ -18,10 +18,13 @@ export function getLongitudeOffset(from: number, to: number): number {
 /** Continues a ring past ±180 where it crosses the antimeridian, so that it does not span the map. */
 function unwrapRing(ring: Position[]): Position[] {
   let lastLon = ring[0]?.[0] ?? 0;
-  return ring.map(([lon = 0, lat = 0]) => {
+  const points = ring.map(([lon = 0, lat = 0]) => {
     lastLon += getLongitudeOffset(lastLon, lon);
-    return [lastLon, lat];
+    return { lon: lastLon, lat };
   });
+  const meanLon = points.reduce((sum, { lon }) => sum + lon, 0) / points.length;
+  const shift = getLongitudeOffset(0, meanLon) - meanLon;
+  return points.map(({ lon, lat }) => [lon + shift, lat]);
 }
 
 /** Returns the outer rings of all countries in a `world-atlas` topology (Natural Earth data). */

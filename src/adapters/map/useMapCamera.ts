@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState, type Ref } fr
 import { getRegionAround } from './region';
 import type { MapViewHandle } from './types';
 
+export const CAMERA_ANIMATION_MS = 350;
+
 type Camera = Pick<MapViewHandle, 'animateToRegion' | 'animateToCenter'>;
 
 /**

@@ -1,0 +1,1 @@
+export const device = { reminderChannel: 'Review reminders' } as const;
