@@ -47,7 +47,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: applicationId,
+    config: { usesNonExemptEncryption: false },
+    // Cleartext is allowed only on the local network, which a development build needs.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: applicationId,
     adaptiveIcon: {

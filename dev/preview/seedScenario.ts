@@ -32,7 +32,7 @@ function signIn(email: string): AppThunk<Promise<void>> {
       code,
     });
     await tokenStore.saveToken(data.token);
-    repositories.syncState.updateState({ account: { id: data.user.id, email } });
+    repositories.syncState.updateState({ account: data.user });
   };
 }
 

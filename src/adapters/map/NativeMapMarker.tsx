@@ -34,11 +34,17 @@ export function NativeMapMarker({
       anchor={CENTER_ANCHOR}
       zIndex={props.zIndex ?? (isSelected ? 2 : 1)}
       tracksViewChanges={isRedrawing}
-      accessibilityLabel={props.accessibilityLabel}
       stopPropagation
       onPress={() => props.onPress?.(id)}
     >
-      <View collapsable={false}>{props.children}</View>
+      <View
+        collapsable={false}
+        accessible
+        role={props.onPress ? 'button' : 'img'}
+        aria-label={props.accessibilityLabel}
+      >
+        {props.children}
+      </View>
     </Marker>
   );
 }

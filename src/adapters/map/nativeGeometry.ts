@@ -30,7 +30,7 @@ export function toNativeRegion({ lat, lon, latDelta, lonDelta }: MapRegion): Reg
   };
 }
 
-/** Across the antimeridian, Android reports `east - west` as the span and their mean as the centre. */
+/** Across the antimeridian, Android reports a negative `longitudeDelta`. */
 export function toMapRegion({
   latitude,
   longitude,
