@@ -39,3 +39,11 @@ export function dropDatabase(databaseUrl: string): Promise<void> {
     client.query(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`),
   );
 }
+
+/** Nothing may be connected to the database of `sourceUrl` during the copy. */
+export function copyDatabase(sourceUrl: string, targetUrl: string): Promise<void> {
+  const source = pg.escapeIdentifier(new URL(sourceUrl).pathname.slice(1));
+  return useMaintenanceDatabase(targetUrl, (client, databaseName) =>
+    client.query(`create database ${pg.escapeIdentifier(databaseName)} template ${source}`),
+  );
+}

@@ -3,17 +3,14 @@ import { inferEventKind } from '../../src/services/events/inferEventKind.js';
 import { parseFeed } from '../../src/services/events/parseFeed.js';
 import { createCalendar, createEvent } from '../support/calendar.js';
 
-beforeEach(() => {
-  vi.setSystemTime('2027-03-01T12:00:00Z');
-});
+const NOW = new Date('2027-03-01T12:00:00Z');
 
 afterEach(() => {
-  vi.useRealTimers();
   vi.unstubAllEnvs();
 });
 
 function parseEvents(...properties: Record<string, string>[]) {
-  return parseFeed(createCalendar(...properties.map(createEvent)), null);
+  return parseFeed(createCalendar(...properties.map(createEvent)), null, NOW);
 }
 
 async function parseStartTimes(properties: Record<string, string>) {
@@ -115,15 +112,15 @@ test('ignores a GEO that is out of range', async () => {
 test("prefers the feed's kind to the title", async () => {
   const calendar = createCalendar(createEvent({ DTSTART: '20270306T190000Z', SUMMARY: 'A v B' }));
 
-  expect(await parseFeed(calendar, 'concert')).toMatchObject([{ kind: 'concert' }]);
+  expect(await parseFeed(calendar, 'concert', NOW)).toMatchObject([{ kind: 'concert' }]);
 });
 
 test('rejects a file of another format', async () => {
-  await expect(parseFeed('<html></html>', null)).rejects.toThrow('not an iCalendar file');
+  await expect(parseFeed('<html></html>', null, NOW)).rejects.toThrow('not an iCalendar file');
 });
 
 test('rejects a truncated feed', async () => {
-  await expect(parseFeed(createCalendar().slice(0, -8), null)).rejects.toThrow('truncated');
+  await expect(parseFeed(createCalendar().slice(0, -8), null, NOW)).rejects.toThrow('truncated');
 });
 
 test('rejects a recurrence rule that yields an event every second', async () => {

@@ -22,8 +22,8 @@ export interface FeedReport {
  * Reads `feed`, registers it, and replaces its events in one transaction. If it cannot be read,
  * the promise rejects and nothing changes.
  */
-export async function importFeed(db: Database, feed: Feed): Promise<FeedReport> {
-  const feedEvents = await parseFeed(await readFeed(feed.source), feed.kind);
+export async function importFeed(db: Database, feed: Feed, now = new Date()): Promise<FeedReport> {
+  const feedEvents = await parseFeed(await readFeed(feed.source), feed.kind, now);
   const state = {
     kind: feed.kind,
     refreshedAt: sql`now()`,

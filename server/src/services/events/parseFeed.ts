@@ -65,14 +65,17 @@ function convertInstance(
   };
 }
 
-/** Returns the current and future events of the iCalendar `text`, with recurrences expanded. */
-export async function parseFeed(text: string, kind: EventKind | null): Promise<FeedEvent[]> {
+/** Returns the events of the iCalendar `text` from the day of `now` on, with recurrences expanded. */
+export async function parseFeed(
+  text: string,
+  kind: EventKind | null,
+  now: Date,
+): Promise<FeedEvent[]> {
   if (!/^\s*BEGIN:VCALENDAR/i.test(text)) throw new Error('The feed is not an iCalendar file');
   if (!/END:VCALENDAR$/i.test(text.trimEnd())) {
     throw new Error('The feed is truncated: END:VCALENDAR is missing');
   }
 
-  const now = new Date();
   const eventsById = new Map<string, FeedEvent>();
   for (const component of Object.values(await ical.async.parseICS(text))) {
     if (component?.type !== 'VEVENT' || !(component.start instanceof Date)) continue;

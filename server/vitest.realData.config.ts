@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['tests/realData/**/*.test.ts'],
+    globalSetup: 'tests/realData/globalSetup.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+  },
+});
