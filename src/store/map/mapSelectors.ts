@@ -2,8 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { getRegionAround } from '../../adapters/map/region';
 import type { MapRegion } from '../../adapters/map/types';
-import { listPlacesInBusiestCity } from '../../domain/places/placeFilter';
-import { selectPlaces } from '../places/placeSelectors';
+import type { Place } from '../../domain/model/place';
+import { countValues, listPlacesInBusiestCity } from '../../domain/places/placeFilter';
+import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
 import type { RootState } from '../types';
 
 /** Europe and North Africa: mostly land, so that a first long press finds a town. */
@@ -17,3 +18,24 @@ const selectHomeRegion = createSelector([selectPlaces], (places) =>
 export function selectStartRegion(state: RootState): MapRegion {
   return state.map.lastRegion ?? selectHomeRegion(state);
 }
+
+/** The user's places, and those of the partner's that one of the user's pins would not cover. */
+export const selectPinnedPlaces = createSelector(
+  [selectPlaces, selectPartnerPlaces],
+  (ownPlaces, partnerPlaces) => {
+    if (partnerPlaces.length === 0) return ownPlaces;
+    const ownLonByLat = new Map<number, number>();
+    for (const { lat, lon } of ownPlaces) ownLonByLat.set(lat, lon);
+    return ownPlaces.concat(partnerPlaces.filter(({ lat, lon }) => ownLonByLat.get(lat) !== lon));
+  },
+);
+
+/** Compares by identity, because an id is unique only within one owner's atlas. */
+export function selectIsPartnerPlace(state: RootState, place: Place): boolean {
+  return state.partner.place.get(place.id) === place;
+}
+
+/** The user's tags, most used first. */
+export const selectTags = createSelector([selectPlaces], (places) =>
+  countValues(places.flatMap(({ tags }) => tags)).map(({ value }) => value),
+);

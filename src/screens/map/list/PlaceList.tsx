@@ -1,0 +1,135 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
+import { useLocate } from '../../../components/map/useLocate';
+import { createDraftAt } from '../../../domain/places/createDraft';
+import { filterPlaces, isFilterActive } from '../../../domain/places/placeFilter';
+import { sortPlaces, type PlaceSortOrder } from '../../../domain/places/sortPlaces';
+import { useAppSelector } from '../../../store/hooks';
+import { selectStartRegion } from '../../../store/map/mapSelectors';
+import { selectPartnerPlaces, selectPlaces } from '../../../store/places/placeSelectors';
+import { spacing } from '../../../styles/tokens';
+import type { MapFilter } from '../mapFilter';
+import { PlaceSummaryRow } from '../PlaceSummaryRow';
+import { useOpenPlace } from '../useOpenPlace';
+import { BulkActions } from './BulkActions';
+import { ListPrompts } from './ListPrompts';
+import { ListToolbar, SelectionToolbar } from './toolbars';
+import { useSelection } from './useSelection';
+
+/** Lets the last row scroll clear of the floating buttons. */
+const LIST_BOTTOM_PADDING = 88;
+/** By default FlashList follows the first visible row, which hides a place added above it. */
+const SCROLL_ANCHORING = { disabled: true };
+
+interface PlaceListProps {
+  filter: MapFilter;
+  onClearFilter: () => void;
+  /** Undefined when no map is available. */
+  onShowMap?: () => void;
+}
+
+export function PlaceList({ filter, onClearFilter, onShowMap }: PlaceListProps) {
+  const { t } = useTranslation('map');
+  const navigation = useNavigation();
+  const openPlace = useOpenPlace();
+  const { position, locate } = useLocate();
+  const mapCenter = useAppSelector(selectStartRegion);
+  const origin = position ?? mapCenter;
+  const [sortOrder, setSortOrder] = useState<PlaceSortOrder>('date');
+  const allPlaces = useAppSelector(filter.isPartnerOnly ? selectPartnerPlaces : selectPlaces);
+  const places = useMemo(
+    () => sortPlaces(filterPlaces(allPlaces, filter), sortOrder, origin),
+    [allPlaces, filter, sortOrder, origin],
+  );
+  const isEditable = !filter.isPartnerOnly && places.length > 0;
+  const selection = useSelection(places, isEditable);
+
+  function changeSortOrder(order: PlaceSortOrder) {
+    setSortOrder(order);
+    if (order === 'distance' && !position) void locate();
+  }
+
+  const addPlace = () => navigation.navigate('PlaceForm', { draft: createDraftAt(origin) });
+  const emptyState = isFilterActive(filter) ? (
+    <EmptyState
+      icon="funnel"
+      title={t('noMatches.title')}
+      message={t('noMatches.message')}
+      action={{ label: t('noMatches.clear'), onPress: onClearFilter }}
+    />
+  ) : (
+    <EmptyState
+      title={t('empty.title')}
+      message={t('empty.listHint')}
+      secondaryAction={{
+        label: t('empty.importFile'),
+        icon: 'download-outline',
+        onPress: () => navigation.navigate('FileImport'),
+      }}
+    />
+  );
+
+  return (
+    <View style={styles.container}>
+      {selection.isActive && <SelectionToolbar selection={selection} placeCount={places.length} />}
+      {!selection.isActive && places.length > 0 && (
+        <ListToolbar
+          placeCount={places.length}
+          sortOrder={sortOrder}
+          hasPosition={position !== null}
+          onSortOrderChange={changeSortOrder}
+          onStartSelection={isEditable ? selection.start : undefined}
+        />
+      )}
+      <FlashList
+        // Another order or filter starts at the top.
+        key={JSON.stringify([sortOrder, filter])}
+        data={places}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <PlaceSummaryRow
+            place={item}
+            position={position}
+            isSelected={selection.isActive ? selection.placeIds.has(item.id) : undefined}
+            onPress={selection.isActive ? selection.toggle : openPlace}
+            onLongPress={isEditable ? selection.toggle : undefined}
+          />
+        )}
+        ListHeaderComponent={isFilterActive(filter) ? null : ListPrompts}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.listContent}
+      />
+      {selection.isActive ? (
+        <BulkActions places={selection.places} onDone={selection.cancel} />
+      ) : (
+        <View style={styles.floatingButtons}>
+          <Button icon="add" label={t('list.addPlace')} onPress={addPlace} />
+          {onShowMap && (
+            <IconButton variant="floating" icon="map" label={t('showMap')} onPress={onShowMap} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  listContent: { paddingHorizontal: spacing.lg, paddingBottom: LIST_BOTTOM_PADDING },
+  floatingButtons: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+});
