@@ -6,6 +6,7 @@ import { getTown, SAMPLE_TOWNS } from '../dev/sampleRegion/network.js';
 import { createSampleVenues } from '../dev/sampleRegion/sampleVenues.js';
 import { eventFeeds } from '../src/db/schema/events.js';
 import { loadEventVenues } from '../src/services/events/eventVenues.js';
+import { removeSampleFeeds } from '../src/services/events/feeds.js';
 import { refreshDueFeeds } from '../src/services/events/refreshFeeds.js';
 import { getDistanceKm } from '../src/services/geo/coordinates.js';
 import { CATEGORIES } from '../src/services/places/categories.js';
@@ -102,11 +103,16 @@ test('answers a sample short link without the network', async () => {
   expect(body.url).toContain('/maps/place/Juniper+%26+Finch/');
 });
 
-test('leaves an imported region in service and unregisters the sample feed', async () => {
+test('marks its feed as a sample, which a real import removes', async () => {
+  await removeSampleFeeds(db);
+
+  expect(await db.$count(eventFeeds)).toBe(0);
+});
+
+test('leaves an imported region in service', async () => {
   await loadTestRegion(db, { venues: [MESTALLA] });
 
   await loadSampleRegion(db, config.DATA_DIRECTORY);
 
   expect((await getRegion(db))?.source.isSample).toBe(false);
-  expect(await db.$count(eventFeeds)).toBe(0);
 });

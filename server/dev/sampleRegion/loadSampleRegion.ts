@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Database } from '../../src/db/client.js';
-import { importFeed, removeFeed } from '../../src/services/events/feeds.js';
+import { importFeed } from '../../src/services/events/feeds.js';
 import { getRegion } from '../../src/services/region/getRegion.js';
 import { replaceRegion } from '../../src/services/region/replaceRegion.js';
 import { buildRoadGraph } from '../../src/services/routing/buildRoadGraph.js';
@@ -29,10 +29,7 @@ export async function loadSampleRegion(db: Database, dataDirectory: string): Pro
   const sampleDirectory = path.resolve(dataDirectory, 'sample');
   const feedFile = path.join(sampleDirectory, 'events.ics');
   const region = await getRegion(db);
-  if (region && !region.source.isSample) {
-    await removeFeed(db, feedFile);
-    return;
-  }
+  if (region && !region.source.isSample) return;
 
   const venues = createSampleVenues();
   await mkdir(sampleDirectory, { recursive: true });
@@ -40,5 +37,5 @@ export async function loadSampleRegion(db: Database, dataDirectory: string): Pro
     await replaceWithSample(db, sampleDirectory, venues);
   }
   await writeFile(feedFile, createSampleFeed(venues));
-  await importFeed(db, { source: feedFile, kind: null });
+  await importFeed(db, { source: feedFile, kind: null, isSample: true });
 }

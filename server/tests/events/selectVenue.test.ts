@@ -29,6 +29,8 @@ describe('selectVenueInTowns', () => {
     ['Wembley Stadium', 'Wembley Arena'],
     ['Stade Ernest Wallon', 'Stade de Toulouse'],
     ['Le Stadium', 'Stade Municipal'],
+    ['Palais des Sports Rochefort', 'Palais des Sports'],
+    ['Auditorio Figueroa', 'Auditorio'],
   ])('does not match "%s" to "%s"', (feedName, venueName) => {
     expect(selectVenueInTowns([createVenue(venueName)], feedName, [TOWN])).toBeUndefined();
   });

@@ -19,6 +19,8 @@ export const eventFeeds = pgTable('event_feeds', {
   source: text().notNull().unique(),
   /** Null when each event's kind is inferred from its title. */
   kind: text({ enum: EVENT_KINDS }),
+  /** The feed belongs to a sample region, and is deleted when a real one is imported. */
+  isSample: boolean().notNull().default(false),
   refreshedAt: timestamp({ withTimezone: true }).notNull(),
   nextRefreshAt: timestamp({ withTimezone: true }).notNull(),
   /** Why the latest refresh failed, or null if it succeeded. */

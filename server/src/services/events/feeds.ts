@@ -11,6 +11,7 @@ const INSERT_BATCH_SIZE = 2000;
 export interface Feed {
   source: string;
   kind: EventKind | null;
+  isSample?: boolean;
 }
 
 export interface FeedReport {
@@ -26,6 +27,7 @@ export async function importFeed(db: Database, feed: Feed, now = new Date()): Pr
   const feedEvents = await parseFeed(await readFeed(feed.source), feed.kind, now);
   const state = {
     kind: feed.kind,
+    isSample: feed.isSample,
     refreshedAt: sql`now()`,
     nextRefreshAt: sql`now() + interval '1 day'`,
     lastError: null,
@@ -53,4 +55,8 @@ export async function importFeed(db: Database, feed: Feed, now = new Date()): Pr
 export async function removeFeed(db: Database, source: string): Promise<boolean> {
   const { rowCount } = await db.delete(eventFeeds).where(eq(eventFeeds.source, source));
   return rowCount === 1;
+}
+
+export async function removeSampleFeeds(db: Database): Promise<void> {
+  await db.delete(eventFeeds).where(eq(eventFeeds.isSample, true));
 }

@@ -3,13 +3,16 @@ import { normalizeText } from '../geocoding/normalizeText.js';
 /** Words for a type of building. Wembley Stadium is not Wembley Arena. */
 const BUILDING_TYPES = [
   'stadium stade estadio estadi stadion stadio park parc field ballpark ground'.split(' '),
-  'arena hall halle salle sala'.split(' '),
+  'arena hall halle salle sala auditorium auditorio auditori pabellon pavello pavilion'.split(' '),
 ];
 
 /** Words that feeds and maps add or omit freely. */
 const GENERIC_WORDS = new Set([
   ...BUILDING_TYPES.flat(),
-  ...'the of at de del des du la le les el los las an der am di do da municipal'.split(' '),
+  ...'the of at de del des du la le les el los las an der am di do da'.split(' '),
+  ...'municipal sports palais palacio campo terrain center centre theater theatre teatro'.split(
+    ' ',
+  ),
 ]);
 
 /** Words that name another building, unlike a sponsor: Nou Mestalla is not Mestalla. */

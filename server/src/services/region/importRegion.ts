@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import type { Database } from '../../db/client.js';
+import { removeSampleFeeds } from '../events/feeds.js';
 import { matchEventVenues } from '../events/matchEventVenues.js';
 import { inspectExtract, type ExtractInfo } from '../osm/pbfReader.js';
 import { readVenues } from '../osm/readVenues.js';
@@ -69,6 +70,7 @@ export async function importRegion(db: Database, options: ImportOptions) {
     throw error;
   });
   await removeDirectory(previousRoadGraphDirectory);
+  await removeSampleFeeds(db);
   const unmatchedEventLocations = await matchEventVenues(db);
   return { venueCount, roadGraphOutcome, unmatchedEventLocations };
 }

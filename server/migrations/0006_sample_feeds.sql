@@ -1,0 +1,1 @@
+ALTER TABLE "event_feeds" ADD COLUMN "is_sample" boolean DEFAULT false NOT NULL;
