@@ -41,6 +41,7 @@ export const common = {
   errors: {
     title: 'Something went wrong',
     saveFailed: 'Couldn’t save that. Check that your phone has free space, then try again.',
+    directionsFailed: 'Couldn’t open a maps app.',
   },
   crash: {
     startup: {
