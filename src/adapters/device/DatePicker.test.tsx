@@ -1,0 +1,21 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { render } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { DatePicker } from './DatePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+test('the Android dialog opens once and reports to the latest callback', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const onSelect = jest.fn();
+  const date = new Date(2027, 2, 14);
+  const { rerender } = render(<DatePicker value={date} onSelect={jest.fn()} />);
+  rerender(<DatePicker value={date} onSelect={onSelect} />);
+
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0].onValueChange({}, date);
+  expect(onSelect).toHaveBeenCalledWith(date);
+});
