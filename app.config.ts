@@ -8,7 +8,6 @@ const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 // Expo's config loader cannot import TypeScript modules, so these repeat src/styles/colors.ts.
 const PRIMARY_COLOR = '#0E7490';
-const ICON_BACKGROUND_COLOR = '#4DB8D8';
 const LIGHT_BACKGROUND_COLOR = '#F5F3F0';
 const DARK_BACKGROUND_COLOR = '#0F1A1F';
 
@@ -59,7 +58,8 @@ const config: ExpoConfig = {
     package: applicationId,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      backgroundColor: ICON_BACKGROUND_COLOR,
+      backgroundImage: './assets/adaptive-icon-background.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
     },
     // Auto Backup would upload private places.
     allowBackup: false,
