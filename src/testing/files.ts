@@ -49,7 +49,7 @@ function createAngleArbitrary(limit: number) {
 
 export const placeArbitrary = fc
   .record({
-    name: labelArbitrary,
+    name: labelArbitrary.map((name) => name.replace(/[\n\t]/g, ' ')),
     lat: createAngleArbitrary(90),
     lon: createAngleArbitrary(180),
     address: fc.option(labelArbitrary),

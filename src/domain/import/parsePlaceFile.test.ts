@@ -113,6 +113,10 @@ describe('spreadsheets', () => {
     });
   });
 
+  test('joins the lines of a name', () => {
+    expect(parseText('a.csv', 'name\n"Café\nde Flore"').places[0].name).toBe('Café de Flore');
+  });
+
   test('shortens a long name and keeps it whole in the notes', () => {
     const name = 'x'.repeat(130);
     const [place] = parseText('a.csv', `name,lat,lon\n${name},1,1`).places;
@@ -132,6 +136,7 @@ describe('refused files', () => {
     ['missingColumns', 'a.csv', () => strToU8('amount,currency\n1,EUR')],
     ['encoding', 'a.csv', () => Buffer.from('name\nCafé Sperl', 'latin1')],
     ['unsupported', 'photo.jpg', () => Uint8Array.of(0xff, 0xd8, 0xff)],
+    ['unsupported', 'a.json', () => strToU8('// Places\n{\n"name"\n}')],
     ['unsupported', 'page.html', () => strToU8('<html><body></body></html>')],
     ['unsupported', 'photos.zip', () => zipSync({ 'a.png': strToU8('x') })],
     ['spreadsheet', 'a.xlsx', () => zipSync({ 'xl/workbook.xml': strToU8('<a/>') })],

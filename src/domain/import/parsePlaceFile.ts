@@ -10,7 +10,7 @@ import { readJsonRows } from './readJsonRows';
 import { readXmlRows } from './readXmlRows';
 
 const TABLE_FILE_PATTERN = /\.(csv|tsv|txt)$/i;
-const TEXT_FILE_PATTERN = /\.(csv|tsv|txt|json|geojson|kml|gpx|xml)$/i;
+const STRUCTURED_FILE_PATTERN = /\.(json|geojson|kml|gpx|xml)$/i;
 /** An archive, such as Takeout's, also holds files that have nothing to do with places. */
 const UNRELATED_ENTRY_CODES: ImportErrorCode[] = ['empty', 'unsupported', 'missingColumns'];
 
@@ -23,15 +23,18 @@ function* readRows({ fileName, bytes }: SourceFile): Task<SourceRow[]> {
   let read = readCsvRows;
   if (firstCharacter === '<') read = readXmlRows;
   if (/^\s*(\{|\[\s*[{\]])/.test(text)) read = readJsonRows;
+  if (read === readCsvRows && STRUCTURED_FILE_PATTERN.test(fileName))
+    throw new ImportError('unsupported', fileName);
   return yield* scaleProgress(read(fileName, text), 0.1, 1);
 }
 
 /** Replaces an error about text or columns when the file's name does not claim to have either. */
 function explainError(error: unknown, fileName: string): unknown {
   if (!(error instanceof ImportError)) return error;
+  const isTable = TABLE_FILE_PATTERN.test(fileName);
   const isOtherFormat =
-    (error.code === 'encoding' && !TEXT_FILE_PATTERN.test(fileName)) ||
-    (error.code === 'missingColumns' && !TABLE_FILE_PATTERN.test(fileName));
+    (error.code === 'encoding' && !isTable && !STRUCTURED_FILE_PATTERN.test(fileName)) ||
+    (error.code === 'missingColumns' && !isTable);
   if (!isOtherFormat) return error;
   return new ImportError(/\.xls$/i.test(fileName) ? 'spreadsheet' : 'unsupported', fileName);
 }

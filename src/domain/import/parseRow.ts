@@ -40,6 +40,10 @@ export function truncateText(text: string, maxLength: number): string {
   return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
+function toSingleLine(text: string): string {
+  return text.replace(/\p{Cc}+/gu, ' ').trim();
+}
+
 /** Returns null when `url` is not a map link. */
 function readLink(url: string): LinkDetails | null {
   const link = url.length <= MAX_SOURCE_URL_LENGTH ? findMapLink(url) : null;
@@ -78,7 +82,7 @@ export function parseRow(row: SourceRow): ParsedPlace | SkipReason {
   const link = url ? readLink(url) : null;
   const coordinates = rowCoordinates ?? link?.coordinates;
   const address = values.address ?? readLocationAddress(values) ?? null;
-  const name = values.name ?? link?.name ?? null;
+  const name = toSingleLine(values.name ?? link?.name ?? '') || null;
   const approximateLocation = !coordinates && link && url ? getApproximateLocation(url) : null;
 
   if (!coordinates && !address && !values.city && url && !link) return 'notAPlace';
