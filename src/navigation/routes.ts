@@ -28,7 +28,8 @@ export type StackParamList = {
   Compare: { placeId: string; nextPlaceIds?: string[]; isJustVisited?: boolean };
   RankVisited: { category?: Category } | undefined;
 
-  TripPlanner: { tripId?: string } | undefined;
+  /** `placeId` is a saved place that a new trip starts with. */
+  TripPlanner: { tripId?: string; placeId?: string } | undefined;
   AddToTrip: { placeId: string };
 
   DateReview: { datePlanId: string };

@@ -31,6 +31,8 @@ export const lightColors = {
   inverseSurface: '#12313B',
   onInverseSurface: '#F2EFEA',
   inverseAccent: '#E3C77F',
+  /** The days of a trip's route other than the selected one. */
+  routeInactive: '#4DB8D8',
   scrim: '#0B222A99',
 };
 
@@ -60,6 +62,7 @@ export const darkColors: ThemeColors = {
   headerContour: '#FFFFFF2E',
   headerButton: '#FFFFFF26',
   inverseSurface: '#263A43',
+  routeInactive: '#3B7488',
   scrim: '#000000A6',
 };
 

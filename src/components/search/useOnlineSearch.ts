@@ -26,7 +26,11 @@ interface Outcome {
 }
 
 /** Geocodes `text` once typing pauses. A newer query aborts the request of the one before. */
-export function useOnlineSearch(text: string, near: Coordinates | null): OnlineSearch {
+export function useOnlineSearch(
+  text: string,
+  near: Coordinates | null,
+  kind?: 'town',
+): OnlineSearch {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const isSignedIn = useAppSelector(selectIsSignedIn);
@@ -36,7 +40,7 @@ export function useOnlineSearch(text: string, near: Coordinates | null): OnlineS
   if (!isEnabled && outcome) setOutcome(null);
 
   const fetchResults = useEffectEvent(async (signal: AbortSignal) => {
-    const response = await dispatch(searchOnline(query, near, signal)).catch(() => null);
+    const response = await dispatch(searchOnline(query, near, signal, kind)).catch(() => null);
     if (!signal.aborted) setOutcome({ query, response });
   });
 

@@ -3,7 +3,6 @@ import type { RouteFailure } from './provider';
 export type TripPlanningFailure =
   | RouteFailure
   | 'sameTown'
-  | 'tripTooLong'
   /** A day or weekend trip whose drive exceeds the daily cap. */
   | 'driveTooLong'
   | 'noVenueData';

@@ -10,7 +10,7 @@ export interface Route {
   segmentSeconds: number[];
 }
 
-export type RouteFailure = 'noRoadData' | 'noRoute';
+export type RouteFailure = 'noRoadData' | 'noRoute' | 'tripTooLong';
 
 export interface VenueQuery {
   center: Coordinates;

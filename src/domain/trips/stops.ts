@@ -28,7 +28,8 @@ export function createStop(id: string, kind: StopKind, { placeId, venue }: StopT
   };
 }
 
-export function createPlaceVenue({ name, lat, lon, category, externalId, city }: Place): StopVenue {
+export function createPlaceVenue(place: Omit<StopVenue, 'verified' | 'openInterval'>): StopVenue {
+  const { name, lat, lon, category, externalId, city } = place;
   return { name, lat, lon, category, externalId, city, verified: false, openInterval: null };
 }
 

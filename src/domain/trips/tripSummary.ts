@@ -1,4 +1,5 @@
-import type { Trip } from '../model/trip';
+import { type Coordinates, getDistanceKm } from '../geo/coordinates';
+import type { Trip, TripDay } from '../model/trip';
 
 /** Returns null for a trip that follows no planned road. */
 export function getTripDistanceKm(trip: Trip): number | null {
@@ -16,4 +17,17 @@ export function groupTrips(trips: readonly Trip[], today: string) {
     upcoming: sortedTrips.filter((trip) => getEndDate(trip) >= today),
     past: sortedTrips.filter((trip) => getEndDate(trip) < today).reverse(),
   };
+}
+
+/** Returns the day whose towns, road or stops come nearest to `position`. */
+export function findNearestDay(trip: Trip, position: Coordinates): TripDay | undefined {
+  const getDayDistanceKm = (day: TripDay) =>
+    Math.min(
+      ...[
+        day.end,
+        ...Object.values(day.route?.slotPositions ?? {}),
+        ...day.stops.map((stop) => stop.venue),
+      ].map((point) => (point ? getDistanceKm(point, position) : Number.MAX_VALUE)),
+    );
+  return [...trip.days].sort((a, b) => getDayDistanceKm(a) - getDayDistanceKm(b))[0];
 }

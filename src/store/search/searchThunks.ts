@@ -10,12 +10,13 @@ export function searchOnline(
   query: string,
   near: Coordinates | null,
   signal: AbortSignal,
+  kind?: 'town',
 ): AppThunk<Promise<GeocodeResponse>> {
   return (_dispatch, _getState, { api }) => {
     const bias = near && {
       lat: Number(near.lat.toFixed(BIAS_DECIMALS)),
       lon: Number(near.lon.toFixed(BIAS_DECIMALS)),
     };
-    return geocode(api, { q: query, limit: RESULT_LIMIT, ...bias }, signal);
+    return geocode(api, { q: query, kind, limit: RESULT_LIMIT, ...bias }, signal);
   };
 }

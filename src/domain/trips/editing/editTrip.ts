@@ -1,14 +1,22 @@
-import type { Category } from '../../model/place';
+import type { Category, Place } from '../../model/place';
 import type { Stop, StopKind, Trip, TripDay } from '../../model/trip';
 import { createEmptyDay } from '../days';
 import { DEFAULT_STAY_MINUTES, MAX_DAY_COUNT, TARGET_MINUTES } from '../rules';
-import { createStop, isEmptySlot, mapStops, type PlacesById, type StopTarget } from '../stops';
+import {
+  createPlaceTarget,
+  createStop,
+  isEmptySlot,
+  mapStops,
+  type PlacesById,
+  type StopTarget,
+} from '../stops';
 import { addCalendarDays } from '../time';
 import { recomputeTrip } from './recomputeTrip';
 
 export type TripEdit =
   | { type: 'addStop'; dayIndex: number; stopId: string; kind: StopKind; target: StopTarget }
   | { type: 'replaceStop'; stopId: string; target: StopTarget }
+  | { type: 'linkPlace'; stopId: string; placeId: string }
   | { type: 'removeStop'; stopId: string }
   | { type: 'setStopKind'; stopId: string; kind: StopKind }
   | { type: 'setStay'; stopId: string; stayMinutes: number }
@@ -18,12 +26,18 @@ export type TripEdit =
   | { type: 'removeDay'; dayIndex: number };
 
 /** Returns the kind that a place of `category` most likely is when added to `day`. */
-export function suggestStopKind(category: Category, day: TripDay): StopKind {
+function suggestStopKind(category: Category, day: TripDay): StopKind {
   if (category === 'Cafe') return 'coffee';
   if (category === 'Bar') return 'dinner';
   if (category !== 'Dining') return 'sight';
   const hasLunch = day.stops.some((stop) => stop.kind === 'lunch' && !isEmptySlot(stop));
   return hasLunch ? 'dinner' : 'lunch';
+}
+
+/** Returns the edit that adds a saved place to `day`. */
+export function createAddPlaceEdit(day: TripDay, place: Place, stopId: string): TripEdit {
+  const kind = suggestStopKind(place.category, day);
+  return { type: 'addStop', dayIndex: day.index, stopId, kind, target: createPlaceTarget(place) };
 }
 
 /** Fills an empty slot of the stop's kind, or else inserts it by its kind's time of day. */
@@ -96,6 +110,8 @@ function applyEdit(trip: Trip, edit: TripEdit): Trip {
         placeId: edit.target.placeId,
         venue: edit.target.venue,
       });
+    case 'linkPlace':
+      return updateStop(trip, edit.stopId, { placeId: edit.placeId });
     case 'removeStop':
       return editDayOfStop(trip, edit.stopId, (stops, stop) =>
         stops.filter((other) => other !== stop),

@@ -1,6 +1,6 @@
 import { type Coordinates, getDistanceKm } from '../../geo/coordinates';
-import type { Place } from '../../model/place';
-import type { PlaceDataSource, SlotKind, Stop, Trip, TripDay } from '../../model/trip';
+import type { Category, Place } from '../../model/place';
+import type { PlaceDataSource, Stop, StopKind, Trip, TripDay } from '../../model/trip';
 import { type Candidate, createListedCandidates, getVenueKeys, isWithinKm } from '../candidates';
 import { estimateDriveMinutes } from '../driveEstimate';
 import type { TripDataProvider } from '../provider';
@@ -13,7 +13,7 @@ import { getInstant } from '../time';
 export interface SlotSelection {
   trip: Trip;
   day: TripDay;
-  kind: SlotKind;
+  kind: StopKind;
   /** The stop to replace, or null when adding one. */
   stop: Stop | null;
 }
@@ -26,7 +26,8 @@ export interface Alternatives {
 const SEARCH_RADII_KM = [5, 25];
 const QUERY_LIMIT = 40;
 const MIN_ALTERNATIVE_COUNT = 5;
-const MAX_ALTERNATIVE_COUNT = 12;
+const MAX_ALTERNATIVE_COUNT = 8;
+const MAX_SAVED_ALTERNATIVE_COUNT = 6;
 
 /** Returns the centre of a search for `selection`. It is never the position of a private place. */
 export function getSearchCenter({ trip, day, kind, stop }: SlotSelection): Coordinates {
@@ -34,7 +35,7 @@ export function getSearchCenter({ trip, day, kind, stop }: SlotSelection): Coord
   const destination = trip.type === 'road' ? null : trip.destination;
   const { lat, lon } =
     stop?.venue ??
-    day.route?.slotPositions[kind] ??
+    day.route?.slotPositions[kind === 'overnight' ? 'dinner' : kind] ??
     lastVenue ??
     destination ??
     day.end ??
@@ -49,6 +50,7 @@ export async function findAlternatives(
   places: readonly Place[],
 ): Promise<Alternatives> {
   const { trip, day, kind, stop } = selection;
+  if (kind === 'overnight') return { candidates: [], source: null };
   const center = getSearchCenter(selection);
   const arrival = stop ? getArrivalInstant(day, stop) : getInstant(day, TARGET_MINUTES[kind]);
   const openAt = arrival.toISOString();
@@ -72,16 +74,21 @@ export async function findAlternatives(
   return alternatives;
 }
 
-/** Returns the saved places that are not in the trip, nearest to `center` first. */
-export function listAddablePlaces(
-  trip: Trip,
-  center: Coordinates,
-  places: readonly Place[],
-): Place[] {
+function suitsKind(category: Category, kind: StopKind): boolean {
+  if (kind === 'overnight') return category === 'Other';
+  if (kind === 'sight') return category !== 'Cafe' && category !== 'Dining';
+  return SLOT_CATEGORIES[kind].includes(category) || (kind === 'dinner' && category === 'Bar');
+}
+
+/** Returns the saved places of the slot's kind that are not in the trip, nearest first. */
+export function listSavedAlternatives(selection: SlotSelection, places: readonly Place[]): Place[] {
+  const { trip, kind } = selection;
+  const center = getSearchCenter(selection);
   const usedPlaceIds = new Set(listStops(trip).map((stop) => stop.placeId));
   return places
-    .filter((place) => !usedPlaceIds.has(place.id))
+    .filter((place) => !usedPlaceIds.has(place.id) && suitsKind(place.category, kind))
     .map((place) => ({ place, distanceKm: getDistanceKm(center, place) }))
     .sort((a, b) => a.distanceKm - b.distanceKm)
+    .slice(0, MAX_SAVED_ALTERNATIVE_COUNT)
     .map(({ place }) => place);
 }

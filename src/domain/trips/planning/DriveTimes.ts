@@ -48,7 +48,7 @@ export class DriveTimes {
       this.fetchedDrives.set(key, this.getDrive(from, to));
       return;
     }
-    const minutes = route === 'noRoute' ? Infinity : roundDriveMinutes(route.durationMinutes);
+    const minutes = typeof route === 'string' ? Infinity : roundDriveMinutes(route.durationMinutes);
     this.fetchedDrives.set(key, { minutes, isRouted: true });
     const excessPerEndpoint = Math.max(0, minutes - estimateRoadMinutes(from, to)) / 2;
     for (const endpoint of [from, to].filter((position) => 'venue' in position)) {
