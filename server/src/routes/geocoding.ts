@@ -14,6 +14,7 @@ import { geocodeBatch } from '../services/geocoding/geocodeBatch.js';
 import { reverseGeocode } from '../services/geocoding/reverseGeocode.js';
 import { searchPlaces } from '../services/geocoding/searchPlaces.js';
 import { createPlaceResult, placeResultSchema } from '../services/places/placeResult.js';
+import { getRegion, regionSourceSchema } from '../services/region/getRegion.js';
 import {
   createNumberParameter,
   latitudeSchema,
@@ -50,7 +51,7 @@ const geocodeQuerySchema = z
   .refine(hasCompleteBias, INCOMPLETE_BIAS_MESSAGE);
 
 const geocodeResponseSchema = z
-  .object({ results: z.array(placeResultSchema) })
+  .object({ results: z.array(placeResultSchema), source: regionSourceSchema })
   .openapi('GeocodeResponse');
 
 const batchRowSchema = z
@@ -115,8 +116,12 @@ export function createGeocodingRoutes(dependencies: Dependencies) {
       }),
       async (context) => {
         const { q, kind, limit, ...point } = context.req.valid('query');
-        const matches = await searchPlaces(db, { query: q, bias: getBias(point), kind, limit });
-        return context.json({ results: matches.map(({ place }) => createPlaceResult(place)) }, 200);
+        const [matches, region] = await Promise.all([
+          searchPlaces(db, { query: q, bias: getBias(point), kind, limit }),
+          getRegion(db),
+        ]);
+        const results = matches.map(({ place }) => createPlaceResult(place));
+        return context.json({ results, source: region?.source ?? null }, 200);
       },
     )
     .openapi(

@@ -10,7 +10,7 @@ import {
 import { CATEGORIES } from '../services/places/categories.js';
 import { findNearbyVenues, isInsideRegion } from '../services/places/findNearbyVenues.js';
 import { placeResultSchema } from '../services/places/placeResult.js';
-import { getRegion } from '../services/region/getRegion.js';
+import { getRegion, regionSourceSchema } from '../services/region/getRegion.js';
 import { createNumberParameter, POINT_PARAMETERS } from './queryParameters.js';
 
 const MAX_RADIUS_KM = 50;
@@ -45,14 +45,10 @@ const nearbyVenueSchema = placeResultSchema
   })
   .openapi('NearbyVenue');
 
-const sourceSchema = z
-  .object({ name: z.string(), date: z.iso.date(), isSample: z.boolean() })
-  .openapi('PlaceDataSource');
-
 const nearbyResponseSchema = z
   .object({
     results: z.array(nearbyVenueSchema),
-    source: z.union([sourceSchema, z.null()]).describe('Null when no region is imported'),
+    source: regionSourceSchema,
     isCovered: z.boolean().describe('False outside the imported region'),
   })
   .openapi('NearbyResponse');

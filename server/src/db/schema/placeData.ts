@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   customType,
@@ -13,8 +14,11 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { Category } from '../../services/places/categories.js';
 
-const cube = customType<{ data: string }>({ dataType: () => 'cube' });
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+export const LATITUDE_BANDS_PER_DEGREE = 20;
+/** The position indexes order rows by this band, about 5.6 km high, and then by longitude. */
+export const LATITUDE_BAND = sql.raw(`floor(lat * ${LATITUDE_BANDS_PER_DEGREE})`);
 
 function createSharedColumns() {
   return {
@@ -22,8 +26,6 @@ function createSharedColumns() {
     name: text().notNull(),
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
-    /** The Cartesian position, for distance queries. */
-    position: cube().notNull(),
     city: text().notNull(),
     /** The state or province. */
     region: text(),
@@ -51,7 +53,7 @@ export const towns = pgTable(
     isDistrict: boolean().notNull(),
   },
   (table) => [
-    index('towns_position_index').using('gist', table.position),
+    index('towns_position_index').on(LATITUDE_BAND, table.lon),
     index('towns_search_terms_index').using('gin', table.searchTerms),
   ],
 );
@@ -67,7 +69,15 @@ export const venues = pgTable(
   },
   (table) => [
     uniqueIndex('venues_external_id_index').on(table.externalId),
-    index('venues_position_index').using('gist', table.category, table.position),
+    // The last three columns let a nearby query rank its rows from the index alone.
+    index('venues_position_index').on(
+      table.category,
+      LATITUDE_BAND,
+      table.lon,
+      table.lat,
+      table.notability,
+      table.externalId,
+    ),
     index('venues_search_terms_index').using('gin', table.searchTerms),
   ],
 );

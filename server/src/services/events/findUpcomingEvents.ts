@@ -4,7 +4,7 @@ import type { Database } from '../../db/client.js';
 import { events } from '../../db/schema/events.js';
 import { venues } from '../../db/schema/placeData.js';
 import type { Coordinates } from '../geo/coordinates.js';
-import { createRadiusCondition } from '../places/position.js';
+import { createRadiusCondition } from '../places/radiusQuery.js';
 import { loadEventVenues } from './eventVenues.js';
 import { isSameVenue, NAMED_POINT_RADIUS_KM, selectVenueAtPoint } from './selectVenue.js';
 import { parseVenueName, splitLocation } from './venueNames.js';

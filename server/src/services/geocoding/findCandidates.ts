@@ -2,21 +2,28 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { towns, venues } from '../../db/schema/placeData.js';
 import type { Coordinates } from '../geo/coordinates.js';
-import { PLACE_COLUMNS, type PlaceKind, type PlaceRow } from '../places/placeResult.js';
+import {
+  PLACE_COLUMNS,
+  PLACE_KINDS,
+  type PlaceKind,
+  type PlaceRow,
+} from '../places/placeResult.js';
 import {
   CELL_LEVELS,
   getContextLexeme,
   getNameLexeme,
   getSurroundingCellLexemes,
   getWholeNameLexeme,
+  MAJOR_PLACE_LEXEME,
   type CellLevel,
 } from './lexemes.js';
 import type { QueryToken } from './parseQuery.js';
 
 /** The tsquery strings to run against each table. */
-export type CandidateQueries = Record<PlaceKind, string[]>;
+type CandidateQueries = Partial<Record<PlaceKind, string[]>>;
 
 const ROWS_PER_QUERY = 25;
+const MAX_SHORT_QUERY_LENGTH = 2;
 const TABLES = { town: towns, venue: venues };
 
 export function joinAlternatives(operands: readonly string[]): string {
@@ -46,38 +53,77 @@ export function createAreaQuery(centers: readonly Coordinates[], level: CellLeve
 }
 
 /**
- * Each query returns only its most notable rows. The narrower ones add those that rank well for
- * another reason: an exact name, or a position near `bias`.
- */
-export function createCandidateQueries(
-  tokens: readonly QueryToken[],
-  bias?: Coordinates,
-): CandidateQueries {
-  const tokenQuery = createTokenQuery(tokens);
-  const createQueries = (kind: PlaceKind) => [
-    tokenQuery,
-    `${tokenQuery}&${createWholeNameQuery(tokens)}`,
-    ...(bias
-      ? CELL_LEVELS[kind].map((level) => `${tokenQuery}&${createAreaQuery([bias], level)}`)
-      : []),
-  ];
-  return { town: createQueries('town'), venue: createQueries('venue') };
-}
-
-/**
  * Rows are stored in descending order of notability and a bitmap scan reads them in storage order,
  * so LIMIT yields the most notable matches without reading or sorting the others.
  */
 function createSelect(kind: PlaceKind, queries: string[]) {
   return sql`
-    select distinct on (external_id) ${PLACE_COLUMNS[kind]}
+    select ${PLACE_COLUMNS[kind]}
     from unnest(${sql.param(queries)}::tsquery[]) as query,
       lateral (select * from ${TABLES[kind]} where search_terms @@ query limit ${ROWS_PER_QUERY}) as matches`;
 }
 
-export async function findCandidates(db: Database, queries: CandidateQueries): Promise<PlaceRow[]> {
-  const { rows } = await db.execute<PlaceRow>(
-    sql`(${createSelect('town', queries.town)}) union all (${createSelect('venue', queries.venue)})`,
+export async function selectCandidates(
+  db: Database,
+  queries: CandidateQueries,
+): Promise<PlaceRow[]> {
+  const selects = PLACE_KINDS.flatMap((kind) =>
+    queries[kind] ? sql`(${createSelect(kind, queries[kind])})` : [],
   );
+  if (selects.length === 0) return [];
+  const { rows } = await db.execute<PlaceRow>(sql.join(selects, sql` union all `));
   return rows;
+}
+
+interface CandidateSearch {
+  tokens: readonly QueryToken[];
+  kinds: readonly PlaceKind[];
+  /** A tsquery that every row must also match. */
+  areaQuery?: string;
+  bias?: Coordinates;
+}
+
+/** Conditions for the rows that rank well without being notable: an exact name, or a near position. */
+function createNarrowConditions({ tokens, bias }: CandidateSearch, kind: PlaceKind): string[] {
+  const areaQueries = bias ? CELL_LEVELS[kind].map((level) => createAreaQuery([bias], level)) : [];
+  return [createWholeNameQuery(tokens), ...areaQueries];
+}
+
+function createQueries(
+  kinds: readonly PlaceKind[],
+  getQueries: (kind: PlaceKind) => string[],
+): CandidateQueries {
+  return Object.fromEntries(kinds.map((kind) => [kind, getQueries(kind)]));
+}
+
+function removeRepeatedRows(rows: PlaceRow[]): PlaceRow[] {
+  return [...new Map(rows.map((row) => [row.externalId, row])).values()];
+}
+
+/** Returns the most notable matches and, where the limit cuts those short, the narrower matches. */
+export async function findCandidates(db: Database, search: CandidateSearch): Promise<PlaceRow[]> {
+  const { tokens, kinds, areaQuery } = search;
+  const query = [createTokenQuery(tokens), areaQuery].filter(Boolean).join('&');
+  const createNarrowQueries = (kind: PlaceKind) =>
+    createNarrowConditions(search, kind).map((condition) => `${query}&${condition}`);
+
+  // Two letters can match a fifth of all rows, so such a query tries the major places first.
+  if (tokens.every(({ word }) => word.length <= MAX_SHORT_QUERY_LENGTH)) {
+    const queries = createQueries(kinds, (kind) => [
+      `${query}&${MAJOR_PLACE_LEXEME}`,
+      ...createNarrowQueries(kind),
+    ]);
+    const rows = removeRepeatedRows(await selectCandidates(db, queries));
+    if (rows.length >= ROWS_PER_QUERY) return rows;
+  }
+
+  const notableRows = await selectCandidates(
+    db,
+    createQueries(kinds, () => [query]),
+  );
+  const truncatedKinds = kinds.filter(
+    (kind) => notableRows.filter((row) => row.kind === kind).length === ROWS_PER_QUERY,
+  );
+  const narrowRows = await selectCandidates(db, createQueries(truncatedKinds, createNarrowQueries));
+  return removeRepeatedRows([...notableRows, ...narrowRows]);
 }

@@ -9,9 +9,11 @@ import type { PlaceKind } from '../places/placeResult.js';
  *   @par                 a prefix of a context word (city, region, country, street)
  *   =musee_du_louvre     a whole name
  *   #0_2443_116          a grid cell: level, row, column
+ *   #major               a large town or a famous venue
  */
 
-export const MAX_PREFIX_LENGTH = 12;
+export const MAJOR_PLACE_LEXEME = '#major';
+const MAX_PREFIX_LENGTH = 12;
 const MAX_WHOLE_NAME_LENGTH = 60;
 
 /** From the finest level to the coarsest. Each size divides 360. */

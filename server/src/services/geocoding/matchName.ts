@@ -1,6 +1,6 @@
 import type { PlaceRow } from '../places/placeResult.js';
 import type { QueryToken } from './parseQuery.js';
-import { NAME_SEPARATOR } from './searchColumns.js';
+import { MIN_ALTERNATE_PREFIX_LENGTH, NAME_SEPARATOR } from './searchColumns.js';
 
 export interface TextMatch {
   /** From 0 to about 1; higher is better. */
@@ -28,6 +28,19 @@ const WEIGHTS = {
   correction: 0.3,
 };
 const MAX_CORRECTION_COUNT = 1;
+
+/** Articles and venue types, which people leave out: "louvre" for "Musée du Louvre". */
+const MINOR_WORDS = new Set(
+  `the of and le la les l de du des d et el los las del y der die das und zum zur bar cafe cafeteria
+   restaurant restaurante hotel museum musee museo park parc parque stadium stade estadio`.split(
+    /\s+/,
+  ),
+);
+const MINOR_WORD_WEIGHT = 0.125;
+
+function getWordWeight(word: string): number {
+  return MINOR_WORDS.has(word) ? MINOR_WORD_WEIGHT : 1;
+}
 
 interface WordMatch {
   wordIndex: number;
@@ -104,15 +117,22 @@ function matchOneName(
   if (!assignment?.nameMatches.length || assignment.correctionCount > MAX_CORRECTION_COUNT)
     return null;
   const { nameMatches, penalty, correctionCount } = assignment;
-  const coverage = nameMatches.reduce((sum, match) => sum + match.quality, 0) / nameWords.length;
+  const wordWeights = nameWords.map(getWordWeight);
+  const matchedWeight = nameMatches.reduce(
+    (sum, match) => sum + match.quality * (wordWeights[match.wordIndex] ?? 0),
+    0,
+  );
+  const coverage = matchedWeight / wordWeights.reduce((sum, weight) => sum + weight);
   const isExact = coverage === 1 && correctionCount === 0;
+  const firstMajorIndex = wordWeights.indexOf(1);
   const isInOrder = nameMatches.every(
     (match, index) => match.wordIndex > (nameMatches[index - 1]?.wordIndex ?? -1),
   );
   const textScore =
     WEIGHTS.nameCoverage * coverage +
     WEIGHTS.exactName * Number(isExact) +
-    WEIGHTS.firstWord * Number(nameMatches.some((match) => match.wordIndex === 0)) +
+    WEIGHTS.firstWord *
+      Number(nameMatches.some((match) => match.wordIndex <= Math.max(0, firstMajorIndex))) +
     WEIGHTS.wordOrder * Number(isInOrder) -
     WEIGHTS.alternateName * Number(isAlternate) -
     WEIGHTS.partialAlternateName * Number(isAlternate && !isExact) -
@@ -121,12 +141,27 @@ function matchOneName(
   return { textScore, isExact };
 }
 
+/** A cheap test that discards most of a large city's hundreds of alternate names. */
+function isAlternateCandidate(tokens: readonly QueryToken[], name: string): boolean {
+  if (tokens.every(({ word }) => word.length < MIN_ALTERNATE_PREFIX_LENGTH)) {
+    return (
+      name.startsWith(tokens[0]?.word ?? '') &&
+      name.split(' ').every((word) => word.length < MIN_ALTERNATE_PREFIX_LENGTH)
+    );
+  }
+  return tokens.some(
+    ({ word, corrections }) =>
+      name.includes(word) || corrections.some((text) => name.includes(text)),
+  );
+}
+
 /** Returns the best match of `tokens` with any name of `place`, or null when there is none. */
 export function matchName(tokens: readonly QueryToken[], place: PlaceRow): TextMatch | null {
   const contextWords = place.searchContext.split(' ');
   const contextMatches = tokens.map((token) => findBestWord(token, contextWords));
   let bestMatch: TextMatch | null = null;
   for (const [nameIndex, name] of place.searchNames.split(NAME_SEPARATOR).entries()) {
+    if (nameIndex > 0 && !isAlternateCandidate(tokens, name)) continue;
     const match = matchOneName(tokens, name, nameIndex > 0, contextMatches);
     if (match && (!bestMatch || match.textScore > bestMatch.textScore)) bestMatch = match;
   }

@@ -13,15 +13,13 @@ export interface SearchMatch {
 
 /** A city outranks a venue of its name nearby; a village does not outrank a famous venue. */
 const TOWN_NOTABILITY_WEIGHT = 1.1;
-const VENUE_NOTABILITY_WEIGHT = 0.5;
-const PROXIMITY_WEIGHT = 0.5;
+const VENUE_NOTABILITY_WEIGHT = 0.8;
+const PROXIMITY_WEIGHT = 0.6;
 /** Proximity falls logarithmically, from 1 at the bias to 0 at this distance. */
 const MAX_BIAS_DISTANCE_KM = 1_000;
 
 function getProminence({ kind, notability }: PlaceRow): number {
-  return kind === 'town'
-    ? TOWN_NOTABILITY_WEIGHT * notability ** 2
-    : VENUE_NOTABILITY_WEIGHT * notability;
+  return (kind === 'town' ? TOWN_NOTABILITY_WEIGHT : VENUE_NOTABILITY_WEIGHT) * notability ** 2;
 }
 
 function getProximity(place: PlaceRow, bias: Coordinates | undefined): number {

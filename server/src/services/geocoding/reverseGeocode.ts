@@ -9,9 +9,14 @@ import { isOnLand } from '../geo/isOnLand.js';
 import type { Category } from '../places/categories.js';
 import { findNearbyVenues, type NearbyVenue } from '../places/findNearbyVenues.js';
 import { createPlaceResult, PLACE_COLUMNS, type PlaceRow } from '../places/placeResult.js';
-import { createDistanceExpression, createRadiusCondition } from '../places/position.js';
+import {
+  createProximityExpression,
+  createRadiusCondition,
+  selectNearest,
+} from '../places/radiusQuery.js';
 import { chooseCity, CITY_CANDIDATE_COUNT } from '../towns/chooseCity.js';
 
+const INITIAL_TOWN_RADIUS_KM = 20;
 const MAX_TOWN_DISTANCE_KM = 150;
 /** Nearer than this to a town, a point off the coastline is a harbour, a beach or an islet. */
 const COASTAL_TOWN_DISTANCE_KM = 3;
@@ -22,17 +27,24 @@ const LARGE_VENUE_RADIUS_KM = 0.15;
 const LARGE_CATEGORIES = new Set<Category>(['Park', 'Nature', 'Stadium', 'Arena', 'Ballpark']);
 const VENUE_CANDIDATE_COUNT = 30;
 
-async function findNearestTowns(
+function findNearestTowns(
   db: Database,
   point: Coordinates,
   minPopulation: number,
-  limit: number,
+  rowCount: number,
 ) {
-  const { rows } = await db.execute<PlaceRow>(sql`
-    select ${PLACE_COLUMNS.town} from ${towns}
-    where not is_district and population >= ${minPopulation} and ${createRadiusCondition(point, MAX_TOWN_DISTANCE_KM)}
-    order by ${createDistanceExpression(point)} limit ${limit}`);
-  return rows;
+  const search = {
+    initialRadiusKm: INITIAL_TOWN_RADIUS_KM,
+    maxRadiusKm: MAX_TOWN_DISTANCE_KM,
+    rowCount,
+  };
+  return selectNearest(search, async (radiusKm) => {
+    const { rows } = await db.execute<PlaceRow>(sql`
+      select ${PLACE_COLUMNS.town} from ${towns}
+      where not is_district and population >= ${minPopulation} and ${createRadiusCondition(point, radiusKm)}
+      order by ${createProximityExpression(point)} desc limit ${rowCount}`);
+    return rows;
+  });
 }
 
 function getRelativeDistance({ category, distanceKm }: NearbyVenue): number {

@@ -5,14 +5,14 @@ import {
   getContextLexeme,
   getNameLexeme,
   getWholeNameLexeme,
-  MAX_PREFIX_LENGTH,
+  MAJOR_PLACE_LEXEME,
 } from './lexemes.js';
 import { normalizeText, splitWords } from './normalizeText.js';
 
 export const NAME_SEPARATOR = '|';
 
 /** Short prefixes of alternate names would match most large cities, which have hundreds. */
-const MIN_ALTERNATE_PREFIX_LENGTH = 4;
+export const MIN_ALTERNATE_PREFIX_LENGTH = 4;
 /** Below this, alternate names match only by whole words, which keeps the index small. */
 const MIN_MAJOR_NOTABILITY = 0.6;
 
@@ -27,49 +27,49 @@ interface SearchablePlace extends Coordinates {
   wholeWordContext: string;
 }
 
-/** Returns `word` and its prefixes of at least `minLength` code points. */
-function getPrefixes(word: string, minLength: number): string[] {
-  const prefixes = [getNameLexeme(word)];
-  let prefix = '';
-  for (const character of word) {
-    prefix += character;
-    if (prefix.length >= Math.min(word.length, MAX_PREFIX_LENGTH)) break;
-    if (prefix.length >= minLength) prefixes.push(prefix);
+/** Adds each word and its prefixes of at least `minLength` characters. */
+function addPrefixes(
+  lexemes: Set<string>,
+  words: readonly string[],
+  minLength: number,
+  getLexeme: (prefix: string) => string,
+): void {
+  for (const word of words) {
+    let prefix = '';
+    for (const character of word) {
+      prefix += character;
+      if (prefix.length >= Math.min(minLength, word.length)) lexemes.add(getLexeme(prefix));
+    }
   }
-  return prefixes;
 }
 
-function getNameLexemes(name: string, minPrefixLength: number): string[] {
+function addName(lexemes: Set<string>, name: string, minPrefixLength: number): void {
   const words = name.split(' ');
-  return [
-    getWholeNameLexeme(words),
-    ...words.flatMap((word) => getPrefixes(word, minPrefixLength)),
-  ];
+  addPrefixes(lexemes, words, minPrefixLength, getNameLexeme);
+  lexemes.add(getWholeNameLexeme(words));
 }
 
 /** Returns the values of the columns that `searchPlaces` reads. */
 export function createSearchColumns(place: SearchablePlace) {
-  const names = [...new Set([place.name, ...place.alternateNames].map(normalizeText))].filter(
-    Boolean,
-  );
+  const primaryName = normalizeText(place.name);
+  const names = new Set([primaryName, ...place.alternateNames.map(normalizeText)]);
+  names.delete('');
   const prefixWords = splitWords(place.prefixContext);
-  const wholeWords = splitWords(place.wholeWordContext);
-  const contextPrefixes = [...prefixWords.flatMap((word) => getPrefixes(word, 1)), ...wholeWords];
-  const [primaryName = '', ...alternateNames] = names;
-  const isMajorPlace = place.notability >= MIN_MAJOR_NOTABILITY;
-  const lexemes = new Set([
-    ...getNameLexemes(primaryName, 1),
-    ...alternateNames.flatMap((name) =>
-      isMajorPlace
-        ? getNameLexemes(name, MIN_ALTERNATE_PREFIX_LENGTH)
-        : name.split(' ').map(getNameLexeme),
-    ),
-    ...contextPrefixes.map(getContextLexeme),
-    ...getContainingCellLexemes(place, place.kind),
-  ]);
+  const contextWords = new Set([...prefixWords, ...splitWords(place.wholeWordContext)]);
+
+  const lexemes = new Set(getContainingCellLexemes(place, place.kind));
+  const isMajor = place.notability >= MIN_MAJOR_NOTABILITY;
+  if (isMajor) lexemes.add(MAJOR_PLACE_LEXEME);
+  for (const name of names) {
+    if (name === primaryName) addName(lexemes, name, 1);
+    else if (isMajor) addName(lexemes, name, MIN_ALTERNATE_PREFIX_LENGTH);
+    else for (const word of name.split(' ')) lexemes.add(getNameLexeme(word));
+  }
+  addPrefixes(lexemes, prefixWords, 1, getContextLexeme);
+  for (const word of contextWords) lexemes.add(getContextLexeme(word));
   return {
-    searchNames: names.join(NAME_SEPARATOR),
-    searchContext: [...new Set([...prefixWords, ...wholeWords])].join(' '),
+    searchNames: [...names].join(NAME_SEPARATOR),
+    searchContext: [...contextWords].join(' '),
     searchTerms: [...lexemes].join(' '),
   };
 }

@@ -3,7 +3,7 @@ import { getDistanceKm } from '../geo/coordinates.js';
 import type { PlaceRow } from '../places/placeResult.js';
 import {
   createAreaQuery,
-  createCandidateQueries,
+  selectCandidates,
   findCandidates,
   joinAlternatives,
 } from './findCandidates.js';
@@ -33,9 +33,8 @@ async function findNamedTowns(db: Database, words: readonly string[]): Promise<P
     )
     .filter((name) => name.join('').length >= MIN_TOWN_NAME_LENGTH);
   if (names.length === 0) return [];
-  const towns = await findCandidates(db, {
+  const towns = await selectCandidates(db, {
     town: [joinAlternatives(names.map(getWholeNameLexeme))],
-    venue: [],
   });
   const getLikelihood = (town: PlaceRow) => town.notability + getContextOverlap(words, town);
   return towns
@@ -56,12 +55,12 @@ export async function searchNearNamedTown(
   const towns = await findNamedTowns(db, addressWords);
   if (towns.length === 0) return [];
 
-  const venueQueries = towns.flatMap((town) =>
-    createCandidateQueries(nameTokens).venue.map(
-      (query) => `${query}&${createAreaQuery([town], 1)}`,
-    ),
-  );
-  const candidates = await findCandidates(db, { town: [], venue: venueQueries });
+  const candidates = await findCandidates(db, {
+    tokens: nameTokens,
+    kinds: ['venue'],
+    areaQuery: createAreaQuery(towns, 1),
+    bias: towns[0],
+  });
   return towns
     .flatMap((town) => {
       const townVenues = candidates.filter(

@@ -1,7 +1,7 @@
 import type { Database } from '../../db/client.js';
 import type { Coordinates } from '../geo/coordinates.js';
-import type { PlaceKind } from '../places/placeResult.js';
-import { createCandidateQueries, findCandidates } from './findCandidates.js';
+import { PLACE_KINDS, type PlaceKind } from '../places/placeResult.js';
+import { findCandidates } from './findCandidates.js';
 import { parseQuery, type QueryToken } from './parseQuery.js';
 import { scoreCandidates, selectBestMatches, type SearchMatch } from './rankCandidates.js';
 import { searchNearNamedTown } from './searchNearNamedTown.js';
@@ -18,11 +18,7 @@ interface SearchRequest {
 const MAX_CORRECTABLE_TOKEN_COUNT = 10;
 
 async function searchTokens(db: Database, tokens: QueryToken[], { bias, kind }: SearchRequest) {
-  const queries = createCandidateQueries(tokens, bias);
-  const candidates = await findCandidates(db, {
-    town: kind === 'venue' ? [] : queries.town,
-    venue: kind === 'town' ? [] : queries.venue,
-  });
+  const candidates = await findCandidates(db, { tokens, kinds: kind ? [kind] : PLACE_KINDS, bias });
   return scoreCandidates(candidates, tokens, bias);
 }
 

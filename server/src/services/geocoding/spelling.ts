@@ -4,8 +4,7 @@ import { searchWords } from '../../db/schema/placeData.js';
 import { STAGED_ROWS } from '../../db/stagedTable.js';
 import { NAME_SEPARATOR } from './searchColumns.js';
 
-const MIN_CORRECTABLE_LENGTH = 4;
-const MAX_CORRECTABLE_LENGTH = 30;
+const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,30}$/;
 const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const LAST_CODE_POINT = '\u{10FFFF}';
 
@@ -21,41 +20,56 @@ export async function addStagedWords(transaction: Transaction): Promise<void> {
     on conflict do nothing`);
 }
 
-/** Returns the strings at one deletion, transposition, or Latin substitution or insertion. */
+/** Returns the strings at one deletion, transposition, substitution or insertion from `word`. */
 function getSingleEdits(word: string): string[] {
-  const characters = [...word];
-  if (characters.length < MIN_CORRECTABLE_LENGTH || characters.length > MAX_CORRECTABLE_LENGTH)
-    return [];
   const edits = new Set<string>();
-  characters.forEach((character, index) => {
-    const head = characters.slice(0, index).join('');
-    const [nextCharacter = '', ...rest] = characters.slice(index + 1);
-    const tail = nextCharacter + rest.join('');
-    edits.add(head + tail).add(head + nextCharacter + character + rest.join(''));
-    for (const letter of LATIN_LETTERS) {
-      edits
-        .add(head + letter + tail)
-        .add(head + letter + character + tail)
-        .add(word + letter);
-    }
-  });
+  for (let index = 0; index <= word.length; index++) {
+    const head = word.slice(0, index);
+    const tail = word.slice(index);
+    edits.add(head + tail.slice(1));
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of LATIN_LETTERS)
+      edits.add(head + letter + tail.slice(1)).add(head + letter + tail);
+  }
   edits.delete(word);
   return [...edits];
 }
 
+/** Returns those of `words` that are in the vocabulary, and those of `prefixes` that start a word. */
+async function selectKnownWords(
+  db: Database,
+  words: string[],
+  prefixes: string[],
+): Promise<Set<string>> {
+  const { rows } = await db.execute<{ word: string }>(sql`
+    select word from ${searchWords} where word = any(array(select string_to_table(${words.join(' ')}, ' ')))
+    union all
+    select prefix from string_to_table(${prefixes.join(' ')}, ' ') as prefix,
+      lateral (
+        select from ${searchWords} where word >= prefix and word < prefix || ${LAST_CODE_POINT}
+        order by word limit 1
+      ) as completion`);
+  return new Set(rows.map((row) => row.word));
+}
+
 /**
  * Returns, for each of `words`, its single edits that are in the vocabulary. The last word may be
- * incomplete, so its edits need only be prefixes.
+ * incomplete, so its edits need only be prefixes. A word that is unknown must hold the typo, and is
+ * then the only one corrected.
  */
 export async function findCorrections(db: Database, words: readonly string[]): Promise<string[][]> {
-  const editsByWord = words.map(getSingleEdits);
-  const { rows } = await db.execute<{ word: string }>(sql`
-    select word from ${searchWords} where word = any(string_to_array(${editsByWord.slice(0, -1).flat().join(' ')}, ' '))
-    union all
-    select prefix from string_to_table(${editsByWord.at(-1)?.join(' ') ?? ''}, ' ') as prefix,
-      lateral (
-        select from ${searchWords} where word >= prefix and word < prefix || ${LAST_CODE_POINT} order by word limit 1
-      ) as completion`);
-  const knownWords = new Set(rows.map((row) => row.word));
-  return editsByWord.map((edits) => edits.filter((edit) => knownWords.has(edit)));
+  const correctableWords = words.filter((word) => CORRECTABLE_WORD_PATTERN.test(word));
+  const knownWords = await selectKnownWords(db, [], correctableWords);
+  const unknownWords = correctableWords.filter((word) => !knownWords.has(word));
+  if (unknownWords.length > 1) return [];
+  const suspectWords = unknownWords.length > 0 ? unknownWords : correctableWords;
+  const editsByWord = words.map((word) =>
+    suspectWords.includes(word) ? getSingleEdits(word) : [],
+  );
+  const knownEdits = await selectKnownWords(
+    db,
+    editsByWord.slice(0, -1).flat(),
+    editsByWord.at(-1) ?? [],
+  );
+  return editsByWord.map((edits) => edits.filter((edit) => knownEdits.has(edit)));
 }

@@ -99,7 +99,7 @@ async function* locateAreaVenues(
   );
   for (const { description, nodeIds } of areaVenues) {
     const center = getCenter(nodeIds.flatMap((id) => coordinatesByNode.get(id) ?? []));
-    if (center) yield { ...description, ...center };
+    if (center) yield { lat: center.lat, lon: center.lon, ...description };
   }
 }
 
@@ -117,7 +117,7 @@ export async function* readVenues(
       const description = describeVenue(entity);
       if (!description) continue;
       if (entity.type === 'node') {
-        yield { ...description, lat: entity.lat, lon: entity.lon };
+        yield { lat: entity.lat, lon: entity.lon, ...description };
       } else if (entity.type === 'way') {
         areaVenues.push({ description, wayIds: [], nodeIds: sampleEvenly(entity.refs) });
       } else {

@@ -11,7 +11,7 @@ import {
   type PlaceResult,
   type PlaceRow,
 } from './placeResult.js';
-import { createDistanceExpression, createRadiusCondition } from './position.js';
+import { createProximityExpression, createRadiusCondition, selectNearest } from './radiusQuery.js';
 
 export interface NearbyQuery extends Coordinates {
   radiusKm: number;
@@ -30,28 +30,33 @@ export interface NearbyVenue extends PlaceResult {
 }
 
 /** Rows to read per result, on successive attempts, as closed and duplicate rows are discarded. */
-const OVERFETCH_FACTORS = [1.5, 6, 24];
+const OVERFETCH_FACTORS = [2, 8, 32];
+const INITIAL_RADIUS_KM = 1;
 const COVERAGE_RADIUS_KM = 25;
 
-async function selectVenues(
+async function selectVenuesWithin(
   db: Database,
   query: NearbyQuery,
-  rowLimit: number,
+  rowCount: number,
 ): Promise<PlaceRow[]> {
-  const distance = createDistanceExpression(query);
-  const order = query.sort === 'distance' ? distance : sql`notability desc, ${distance}`;
-  const categories = [...new Set(query.categories ?? CATEGORIES)];
-  // A GiST scan cannot take a list of categories, so each one gets its own scan.
+  const nearestFirst = sql`${createProximityExpression(query)} desc`;
+  const order = query.sort === 'distance' ? nearestFirst : sql`notability desc, ${nearestFirst}`;
   const { rows } = await db.execute<PlaceRow>(sql`
-    select ${PLACE_COLUMNS.venue}
-    from unnest(${sql.param(categories)}::text[]) as requested_category,
-      lateral (
-        select * from ${venues}
-        where category = requested_category and ${createRadiusCondition(query, query.radiusKm)}
-        order by ${order} limit ${rowLimit}
-      ) as category_venues
-    order by ${order} limit ${rowLimit}`);
+    select ${PLACE_COLUMNS.venue} from ${venues}
+    where external_id = any(array(
+      select external_id from ${venues}
+      where category = any(${sql.param(query.categories ?? CATEGORIES)}) and ${createRadiusCondition(query, query.radiusKm)}
+      order by ${order} limit ${rowCount}
+    ))
+    order by ${order}`);
   return rows;
+}
+
+function selectVenues(db: Database, query: NearbyQuery, rowCount: number): Promise<PlaceRow[]> {
+  const initialRadiusKm = query.sort === 'distance' ? INITIAL_RADIUS_KM : query.radiusKm;
+  return selectNearest({ initialRadiusKm, maxRadiusKm: query.radiusKm, rowCount }, (radiusKm) =>
+    selectVenuesWithin(db, { ...query, radiusKm }, rowCount),
+  );
 }
 
 function createResults(rows: PlaceRow[], query: NearbyQuery): NearbyVenue[] {
@@ -71,10 +76,10 @@ function createResults(rows: PlaceRow[], query: NearbyQuery): NearbyVenue[] {
 export async function findNearbyVenues(db: Database, query: NearbyQuery): Promise<NearbyVenue[]> {
   let results: NearbyVenue[] = [];
   for (const factor of OVERFETCH_FACTORS) {
-    const rowLimit = Math.ceil(query.limit * factor);
-    const rows = await selectVenues(db, query, rowLimit);
+    const rowCount = Math.ceil(query.limit * factor);
+    const rows = await selectVenues(db, query, rowCount);
     results = createResults(rows, query);
-    if (results.length === query.limit || rows.length < rowLimit) break;
+    if (results.length === query.limit || rows.length < rowCount) break;
   }
   return results;
 }

@@ -3,10 +3,12 @@ import { sql } from 'drizzle-orm';
 import { getCountryName } from '../geo/countries.js';
 import { CATEGORIES } from './categories.js';
 
+export const PLACE_KINDS = ['town', 'venue'] as const;
+
 export const placeResultSchema = z
   .object({
     externalId: z.string().describe('Stable across imports: `osm:way:123` or `geonames:123`'),
-    kind: z.enum(['town', 'venue']),
+    kind: z.enum(PLACE_KINDS),
     name: z.string(),
     category: z.enum(CATEGORIES).describe('`Other` for a town'),
     lat: z.number(),

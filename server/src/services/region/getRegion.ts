@@ -1,12 +1,20 @@
+import { z } from '@hono/zod-openapi';
 import type { QueryExecutor } from '../../db/client.js';
 import { regions } from '../../db/schema/placeData.js';
 
-export interface RegionSource {
-  name: string;
-  /** `YYYY-MM-DD`: the date of the data, not of the import. */
-  date: string;
-  isSample: boolean;
-}
+const sourceSchema = z
+  .object({
+    name: z.string(),
+    date: z.iso.date().describe('The date of the data, not of the import'),
+    isSample: z.boolean(),
+  })
+  .openapi('PlaceDataSource');
+
+export const regionSourceSchema = z
+  .union([sourceSchema, z.null()])
+  .describe('Null when no region is imported');
+
+export type RegionSource = z.infer<typeof sourceSchema>;
 
 export interface Region {
   source: RegionSource;

@@ -42,8 +42,8 @@ async function demoteCommonNames(transaction: Transaction): Promise<void> {
  * Replaces the venues and the reference to the road graph in one transaction. Running servers read
  * the previous region until the commit, and keep it when this function throws.
  */
-export function replaceRegion(db: Database, input: RegionInput) {
-  return db.transaction(async (transaction) => {
+export async function replaceRegion(db: Database, input: RegionInput) {
+  const result = await db.transaction(async (transaction) => {
     await lockPlaceData(transaction);
     const previousRegion = await getRegion(transaction);
     await stageRows(transaction, venues, generateVenueRows(transaction, input.venues));
@@ -61,4 +61,7 @@ export function replaceRegion(db: Database, input: RegionInput) {
     const venueCount = await swapStagedTable(transaction, venues);
     return { venueCount, previousRoadGraphDirectory: previousRegion?.roadGraphDirectory ?? null };
   });
+  // Index-only scans need the visibility map, which VACUUM writes.
+  await db.execute(sql`vacuum ${venues}`);
+  return result;
 }

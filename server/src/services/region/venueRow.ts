@@ -2,7 +2,6 @@ import type { venues } from '../../db/schema/placeData.js';
 import type { Coordinates } from '../geo/coordinates.js';
 import { createSearchColumns } from '../geocoding/searchColumns.js';
 import type { Category } from '../places/categories.js';
-import { formatPosition } from '../places/position.js';
 import type { CityIndex } from '../towns/cityIndex.js';
 
 export interface VenueInput extends Coordinates {
@@ -44,7 +43,6 @@ export function createVenueRow(
     category,
     lat,
     lon,
-    position: formatPosition(venue),
     address,
     city: city.name,
     region: city.region,

@@ -43,10 +43,15 @@ export function chooseCity<Candidate extends CityCandidate>(
       town.searchNames.split(NAME_SEPARATOR).includes(cityName),
     );
   }
-  const weightedDistances = candidates.map(
-    (town) =>
-      getDistanceKm(point, town) /
-      Math.max(town.population ?? 0, MIN_POPULATION) ** EXTENT_EXPONENT,
-  );
-  return candidates[weightedDistances.indexOf(Math.min(...weightedDistances))];
+  let bestTown: Candidate | undefined;
+  let minWeightedDistance = Infinity;
+  for (const town of candidates) {
+    const extent = Math.max(town.population ?? 0, MIN_POPULATION) ** EXTENT_EXPONENT;
+    const weightedDistance = getDistanceKm(point, town) / extent;
+    if (weightedDistance < minWeightedDistance) {
+      bestTown = town;
+      minWeightedDistance = weightedDistance;
+    }
+  }
+  return bestTown;
 }

@@ -8,6 +8,9 @@ import { chooseCity, CITY_CANDIDATE_COUNT } from './chooseCity.js';
 
 export type CityIndex = Awaited<ReturnType<typeof loadCityIndex>>;
 
+/** Venues in one cell, about 2 km wide, share their list of nearest towns. */
+const CELLS_PER_DEGREE = 50;
+
 /** Loads the towns into memory, for an import that needs the city of every venue. */
 export async function loadCityIndex(db: QueryExecutor) {
   const { name, lat, lon, region, countryCode, timezone, population, searchNames, searchContext } =
@@ -30,13 +33,26 @@ export async function loadCityIndex(db: QueryExecutor) {
   for (const row of rows) spatialIndex.add(row.lon, row.lat);
   spatialIndex.finish();
 
+  const nearestTownsByCell = new Map<number, typeof rows>();
+
+  function getNearestTowns(point: Coordinates) {
+    const row = Math.round(point.lat * CELLS_PER_DEGREE);
+    const column = Math.round(point.lon * CELLS_PER_DEGREE);
+    const cellKey = row * 2 * 360 * CELLS_PER_DEGREE + column;
+    const nearestTowns =
+      nearestTownsByCell.get(cellKey) ??
+      around(
+        spatialIndex,
+        column / CELLS_PER_DEGREE,
+        row / CELLS_PER_DEGREE,
+        CITY_CANDIDATE_COUNT,
+      ).flatMap((rowIndex) => rows[rowIndex] ?? []);
+    nearestTownsByCell.set(cellKey, nearestTowns);
+    return nearestTowns;
+  }
+
   function findCity(point: Coordinates, addressCity?: string | null) {
-    const rowIndexes = around(spatialIndex, point.lon, point.lat, CITY_CANDIDATE_COUNT);
-    const city = chooseCity(
-      point,
-      rowIndexes.flatMap((rowIndex) => rows[rowIndex] ?? []),
-      addressCity,
-    );
+    const city = chooseCity(point, getNearestTowns(point), addressCity);
     if (!city) throw new Error('The database has no towns. Run `npm run db:migrate` first.');
     return city;
   }

@@ -37,8 +37,8 @@ const SECTION_FEATURE_CODES = new Set(['PPLX', 'PPLA5']);
 /** Historical, abandoned and destroyed places. */
 const DEFUNCT_FEATURE_CODES = new Set(['PPLH', 'PPLQ', 'PPLW']);
 
-/** Machine transliterations ("ba li" for Paris) start with a lowercase letter. */
-const TRANSLITERATION_PATTERN = /^[a-z]/;
+/** Machine transliterations ("ba li" for Paris) and one-syllable nicknames ("Pa" for Chongqing). */
+const MISLEADING_NAME_PATTERN = /^[a-z]|^[A-Z][a-z]$/;
 /** Airport codes serve as names only for the largest cities ("NYC"). */
 const AIRPORT_CODE_PATTERN = /^[A-Z]{3,4}$/;
 const MIN_AIRPORT_CODE_POPULATION = 1_000_000;
@@ -56,7 +56,7 @@ export function readGeonamesTable(): Promise<string> {
 
 function isSearchableName(name: string, population: number): boolean {
   if (AIRPORT_CODE_PATTERN.test(name)) return population >= MIN_AIRPORT_CODE_POPULATION;
-  return name !== '' && !TRANSLITERATION_PATTERN.test(name);
+  return name !== '' && !MISLEADING_NAME_PATTERN.test(name);
 }
 
 function parseLine(line: string): TownInput[] {

@@ -6,7 +6,6 @@ import { lockPlaceData, stageRows, swapStagedTable } from '../../db/stagedTable.
 import { getCountryAliases, getCountryName } from '../geo/countries.js';
 import { createSearchColumns } from '../geocoding/searchColumns.js';
 import { addStagedWords } from '../geocoding/spelling.js';
-import { formatPosition } from '../places/position.js';
 import { createParentFinder } from './districts.js';
 import { parseGeonamesTable, readGeonamesTable, type TownInput } from './geonames.js';
 
@@ -32,7 +31,6 @@ function createTownRow(town: TownInput, parent: TownInput | undefined): typeof t
     name,
     lat,
     lon,
-    position: formatPosition(town),
     city: parent?.name ?? name,
     region,
     countryCode,
