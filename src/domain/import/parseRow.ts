@@ -17,6 +17,9 @@ import { readStatedFields } from './statedFields';
 import { parseTagList } from './tagList';
 
 const LINK_SCHEME_PATTERN = /^(https?|geo):/i;
+/** The link of a Google list row: a name and a feature ID, and nothing else. */
+const LIST_LINK_PATTERN =
+  /^https:\/\/www\.google\.com\/maps\/place\/[^/]+\/data=!4m2!3m1!1s0x\w+:0x\w+$/;
 
 /** One record of any format, before validation. */
 export interface SourceRow {
@@ -45,8 +48,13 @@ function toSingleLine(text: string): string {
 }
 
 /** Returns null when `url` is not a map link. */
-function readLink(url: string): LinkDetails | null {
-  const link = url.length <= MAX_SOURCE_URL_LENGTH ? findMapLink(url) : null;
+function readLink(url: string, hasName: boolean): LinkDetails | null {
+  if (url.length > MAX_SOURCE_URL_LENGTH) return null;
+  // `URL` is written in JavaScript on Hermes, and would take a third of a Takeout import's time.
+  if (hasName && LIST_LINK_PATTERN.test(url))
+    return { sourceUrl: url, coordinates: null, name: null };
+
+  const link = findMapLink(url);
   if (!link) return null;
   const sourceUrl = LINK_SCHEME_PATTERN.test(url) ? url : link.url.href;
   const target = parseFoundLink(link);
@@ -79,7 +87,7 @@ export function parseRow(row: SourceRow): ParsedPlace | SkipReason {
   if (typeof rowCoordinates === 'string') return rowCoordinates;
 
   const url = values.url ?? values.location?.match(/^https?:.*/i)?.[0];
-  const link = url ? readLink(url) : null;
+  const link = url ? readLink(url, values.name !== undefined) : null;
   const coordinates = rowCoordinates ?? link?.coordinates;
   const address = values.address ?? readLocationAddress(values) ?? null;
   const name = toSingleLine(values.name ?? link?.name ?? '') || null;
