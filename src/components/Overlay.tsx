@@ -1,33 +1,25 @@
-import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useOverlayState } from '../contexts/OverlayState';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 
 const ENTER_DURATION_MS = 240;
 const EXIT_DURATION_MS = 180;
 
-/** Registers an open overlay and returns the function that unregisters it. */
-const OverlayContext = createContext<(() => () => void) | null>(null);
-
 /** Draws overlays above `children`, which it hides from screen readers while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const [openCount, setOpenCount] = useState(0);
-  const registerOverlay = useCallback(() => {
-    setOpenCount((count) => count + 1);
-    return () => setOpenCount((count) => count - 1);
-  }, []);
+  const { isOverlayOpen } = useOverlayState();
   return (
-    <OverlayContext value={registerOverlay}>
-      <Portal.Host>
-        <View aria-hidden={openCount > 0} collapsable={false} style={styles.fill}>
-          {children}
-        </View>
-      </Portal.Host>
-    </OverlayContext>
+    <Portal.Host>
+      <View aria-hidden={isOverlayOpen} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+    </Portal.Host>
   );
 }
 
@@ -46,7 +38,7 @@ interface OverlayProps {
  */
 export function Overlay({ isVisible, position, onClose, children }: OverlayProps) {
   const styles = useStyles();
-  const registerOverlay = use(OverlayContext);
+  const { registerOverlay } = useOverlayState();
   const isMotionReduced = useReducedMotion();
   // Mounting on open puts this overlay above earlier ones and first in line for the back button.
   const [isMounted, setIsMounted] = useState(isVisible);
@@ -55,7 +47,7 @@ export function Overlay({ isVisible, position, onClose, children }: OverlayProps
   useEffect(() => {
     if (!isVisible) return;
     Keyboard.dismiss();
-    return registerOverlay?.();
+    return registerOverlay();
   }, [isVisible, registerOverlay]);
 
   if (!isMounted) return null;

@@ -1,10 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext, type Toast } from '../contexts/FeedbackContext';
+import { useOverlayState } from '../contexts/OverlayState';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useGuardedAction } from '../hooks/useGuardedAction';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
@@ -24,6 +25,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
+    // The keyboard would cover the toast.
+    if (toast.tone === 'error') Keyboard.dismiss();
     const needsAttention = toast.tone === 'error' || toast.action || toast.onUndo;
     const timer = setTimeout(
       () => setToast(null),
@@ -45,6 +48,10 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const runAction = useGuardedAction();
+  // A sheet's controls are at the bottom, so the toast moves out of their way.
+  const position = useOverlayState().isOverlayOpen
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   const isError = toast.tone === 'error';
   const action = toast.onUndo ? { label: t('actions.undo'), onPress: toast.onUndo } : toast.action;
 
@@ -52,7 +59,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
     <Animated.View
       role={isError ? 'alert' : 'status'}
       entering={FadeInDown.duration(ENTER_DURATION_MS)}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, position]}
     >
       <View style={styles.content}>
         {isError && <Icon name="alert-circle" color="inverseAccent" />}

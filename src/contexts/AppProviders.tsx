@@ -19,6 +19,7 @@ import { useAppSelector } from '../store/hooks';
 import { createNavigationTheme, createPaperTheme } from '../styles/libraryThemes';
 import { darkTheme, lightTheme } from '../styles/theme';
 import { AdaptersContext } from './AdaptersContext';
+import { OverlayStateProvider } from './OverlayState';
 import { ThemeContext } from './ThemeContext';
 
 interface AppProvidersProps {
@@ -35,11 +36,13 @@ export function AppProviders({ adapters, store, onNavigationReady, children }: A
       <StoreProvider store={store}>
         <FormattersProvider>
           <ThemedProviders onNavigationReady={onNavigationReady}>
-            <ToastHost>
-              <OverlayHost>
-                <ConfirmHost>{children}</ConfirmHost>
-              </OverlayHost>
-            </ToastHost>
+            <OverlayStateProvider>
+              <ToastHost>
+                <OverlayHost>
+                  <ConfirmHost>{children}</ConfirmHost>
+                </OverlayHost>
+              </ToastHost>
+            </OverlayStateProvider>
           </ThemedProviders>
         </FormattersProvider>
       </StoreProvider>

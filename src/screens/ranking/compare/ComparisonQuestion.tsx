@@ -123,7 +123,12 @@ function CandidateCard({ place, onPress, children }: CandidateCardProps) {
         <Text variant="heading" numberOfLines={3} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {place.name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {formatLocality(place)}
         </Text>
         <View style={styles.badge}>{children}</View>
