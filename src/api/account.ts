@@ -31,3 +31,8 @@ export async function fetchPartnership(api: ApiClient, signal?: AbortSignal) {
 export async function deleteServerAccount(api: ApiClient): Promise<void> {
   await api.delete('/account');
 }
+
+export async function patchDisplayName(api: ApiClient, displayName: string) {
+  const response = await api.patch<Schemas['User']>('/account', { displayName });
+  return response.data;
+}

@@ -1,4 +1,4 @@
-import { fetchAccount, fetchPartnership } from '../../api/account';
+import { fetchAccount, fetchPartnership, patchDisplayName } from '../../api/account';
 import type { AppThunk } from '../types';
 import { sessionChanged } from './sessionSlice';
 
@@ -13,5 +13,15 @@ export function refreshAccount(signal?: AbortSignal): AppThunk<Promise<void>> {
     if (token !== tokenStore.getToken()) return;
     repositories.syncState.updateState({ account, partnership });
     dispatch(sessionChanged({ account, partnership }));
+  };
+}
+
+export function renameAccount(displayName: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, repositories, tokenStore }) => {
+    const token = tokenStore.getToken();
+    const account = await patchDisplayName(api, displayName);
+    if (token !== tokenStore.getToken()) return;
+    repositories.syncState.updateState({ account });
+    dispatch(sessionChanged({ account }));
   };
 }

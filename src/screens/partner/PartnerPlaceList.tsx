@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, ChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { SearchField } from '../../components/search/SearchField';
+import type { Place } from '../../domain/model/place';
+import { filterPlaces } from '../../domain/places/placeFilter';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectNewestPartnerPlaces,
+  selectSharedWishlist,
+} from '../../store/partner/partnerSelectors';
+import { selectMatchingPartnerPlaces } from '../../store/search/searchSelectors';
+import { spacing } from '../../styles/tokens';
+import { FILTER_NAMES, LIST_FILTERS, type FilterName } from './listFilters';
+import { PartnerPlaceRow } from './PartnerPlaceRow';
+
+/** Otherwise a place that arrives at the top would be inserted above the visible rows. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+const renderRow = ({ item }: { item: Place }) => <PartnerPlaceRow place={item} />;
+
+export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
+  const { t } = useTranslation('partner');
+  const [filterName, setFilterName] = useState<FilterName>('all');
+  const [searchText, setSearchText] = useState('');
+  const query = useDeferredValue(searchText.trim());
+  const sharedWishlist = useAppSelector(selectSharedWishlist);
+  const matches = useAppSelector((state) =>
+    query ? selectMatchingPartnerPlaces(state, query) : selectNewestPartnerPlaces(state),
+  );
+
+  const places = useMemo(() => {
+    if (filterName !== 'both') return filterPlaces(matches, LIST_FILTERS[filterName].condition);
+    const sharedPlaces = new Set(sharedWishlist);
+    return matches.filter((place) => sharedPlaces.has(place));
+  }, [filterName, matches, sharedWishlist]);
+
+  function clearFilters() {
+    setFilterName('all');
+    setSearchText('');
+  }
+
+  const hasSharedPrompt = filterName === 'all' && !query && sharedWishlist.length > 0;
+  const sharedPrompt = (
+    <Notice
+      tone="accent"
+      icon="heart"
+      title={t('bothWishlists')}
+      message={t('list.bothCount', { count: sharedWishlist.length })}
+      action={{ label: t('list.show'), onPress: () => setFilterName('both') }}
+      style={styles.prompt}
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      isCompact
+      icon={LIST_FILTERS[filterName].icon ?? 'search'}
+      title={t('list.noMatchTitle')}
+      message={
+        filterName === 'both' && !query
+          ? t('list.noBothMessage', { name: partnerName })
+          : t('list.noMatchMessage')
+      }
+      action={{ label: t('list.showAll'), onPress: clearFilters }}
+    />
+  );
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
+      </View>
+      <ChipRow role="radiogroup" label={t('list.filterLabel')}>
+        {FILTER_NAMES.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            icon={LIST_FILTERS[name].icon}
+            label={t(`list.filters.${name}`)}
+            isSelected={name === filterName}
+            onPress={() => setFilterName(name)}
+          />
+        ))}
+      </ChipRow>
+      <FlashList
+        key={filterName}
+        data={places}
+        keyExtractor={(place) => place.id}
+        renderItem={renderRow}
+        ListHeaderComponent={hasSharedPrompt ? sharedPrompt : null}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  list: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  prompt: { marginBottom: 10 },
+});
