@@ -14,7 +14,7 @@ import {
   selectNewestPartnerPlaces,
   selectSharedWishlist,
 } from '../../store/partner/partnerSelectors';
-import { selectMatchingPartnerPlaces } from '../../store/search/searchSelectors';
+import { selectAllMatchingPartnerPlaces } from '../../store/search/searchSelectors';
 import { spacing } from '../../styles/tokens';
 import { FILTER_NAMES, LIST_FILTERS, type FilterName } from './listFilters';
 import { PartnerPlaceRow } from './PartnerPlaceRow';
@@ -31,7 +31,7 @@ export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
   const query = useDeferredValue(searchText.trim());
   const sharedWishlist = useAppSelector(selectSharedWishlist);
   const matches = useAppSelector((state) =>
-    query ? selectMatchingPartnerPlaces(state, query) : selectNewestPartnerPlaces(state),
+    query ? selectAllMatchingPartnerPlaces(state, query) : selectNewestPartnerPlaces(state),
   );
 
   const places = useMemo(() => {

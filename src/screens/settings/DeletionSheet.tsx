@@ -20,7 +20,7 @@ export function DeletionSheet({ isVisible, onClose }: { isVisible: boolean; onCl
   const eraseDevice = useDeviceErasure();
   const { runRequest } = useRequestAction();
   const isSignedIn = useAppSelector(selectIsSignedIn);
-  const email = useAppSelector((state) => state.session.account?.email);
+  const email = useAppSelector((state) => state.session.account?.email ?? '');
 
   async function confirmAndDeleteAccount(scope: (typeof ACCOUNT_SCOPES)[number]) {
     const isConfirmed = await confirm({
