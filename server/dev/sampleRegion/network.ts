@@ -8,8 +8,6 @@ const townSchema = z.object({
   language: z.enum(['en', 'es', 'fr']),
   /** A city gets a street grid, many venues of every category, and events. */
   isCity: z.boolean().default(false),
-  /** For a town on the water: the direction, in degrees from north, in which venues are placed. */
-  inlandBearing: z.number().optional(),
 });
 
 export type SampleTown = z.infer<typeof townSchema>;

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../src/services/geo/coordinates.js';
+import { isOnLand } from '../../src/services/geo/isOnLand.js';
 import type { Category } from '../../src/services/places/categories.js';
 import type { VenueInput } from '../../src/services/region/venueRow.js';
 import { FEATURED_VENUES } from './featuredVenues.js';
@@ -55,10 +56,9 @@ const TOWN_CATEGORIES = [...ROADSIDE_CATEGORIES, ...ROADSIDE_CATEGORIES, ...EXTR
 const CITY_RADIUS_KM = 4;
 const TOWN_RADIUS_KM = 0.8;
 const ROAD_POINTS_PER_SITE = 4;
-const INLAND_SPREAD_DEGREES = 75;
 /** A name may recur in the region, but not within this many consecutively generated venues. */
 const NAME_REUSE_DISTANCE = 200;
-const MAX_NAME_ATTEMPT_COUNT = 20;
+const MAX_ATTEMPT_COUNT = 20;
 
 function createTownSite(town: SampleTown): Site {
   return town.isCity
@@ -78,19 +78,19 @@ function createRoadsideSites(from: SampleTown, to: SampleTown, random: Random): 
     }));
 }
 
-function pickPosition({ center, radiusKm, town }: Site, random: Random): Coordinates {
-  const bearing =
-    town.inlandBearing === undefined
-      ? random.getNumber(0, 360)
-      : town.inlandBearing + random.getNumber(-INLAND_SPREAD_DEGREES, INLAND_SPREAD_DEGREES);
-  return movePoint(center, bearing, radiusKm * random.getNumber(0.05, 1));
+/** A site that the coarse coastline puts wholly in the water keeps its last attempt. */
+function pickPosition({ center, radiusKm }: Site, random: Random): Coordinates {
+  for (let attemptCount = 1; ; attemptCount++) {
+    const point = movePoint(center, random.getNumber(0, 360), radiusKm * random.getNumber(0.05, 1));
+    if (isOnLand(point) || attemptCount === MAX_ATTEMPT_COUNT) return point;
+  }
 }
 
 function pickName(town: SampleTown, category: Category, usedNames: string[], random: Random) {
   const recentNames = usedNames.slice(-NAME_REUSE_DISTANCE);
   for (let attemptCount = 1; ; attemptCount++) {
     const name = generateText(town, random, ({ names }) => names[category]);
-    if (!recentNames.includes(name) || attemptCount === MAX_NAME_ATTEMPT_COUNT) return name;
+    if (!recentNames.includes(name) || attemptCount === MAX_ATTEMPT_COUNT) return name;
   }
 }
 

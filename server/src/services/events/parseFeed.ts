@@ -49,8 +49,8 @@ function convertInstance(
   const isFloating = isFullDay || !event.start.tz;
   const startTime = isFloating ? formatWallClockTime(instance) : start.toISOString();
   // An overridden occurrence that names no location of its own is at the location of its series.
-  const { location, geo } = (event.location ?? event.geo) ? event : series;
-  const point = geoSchema.safeParse(geo).data;
+  const locatedEvent = (event.location ?? event.geo) ? event : series;
+  const point = geoSchema.safeParse(locatedEvent.geo).data;
   const identity = JSON.stringify([series.uid ?? title, startTime]);
   return {
     id: createHash('sha256').update(identity).digest('hex').slice(0, ID_LENGTH),
@@ -59,7 +59,7 @@ function convertInstance(
     startTime,
     isFloating,
     isAllDay: isFullDay,
-    location: getText(location),
+    location: getText(locatedEvent.location),
     lat: point?.lat ?? null,
     lon: point?.lon ?? null,
   };
