@@ -1,14 +1,14 @@
 import type { Coordinates } from '../geo/coordinates';
 
-/** The smallest cell, in screen points. It exceeds the diameter of a marker. */
-const MIN_CELL_SIZE = 56;
+/** The smallest cell, in screen points. About the diameter of a marker. */
+const MIN_CELL_SIZE = 46;
 const GRID_LEVELS_PER_DOUBLING = 2;
 /** Keeps cell keys within the safe integer range. A cell is then about 5 m wide. */
 const MAX_COLUMN_COUNT = 2 ** 23;
 /** Cells read beyond each edge of the viewport, so that a short pan shows no empty strip. */
 const MARGIN_CELL_COUNT = 2;
 /** Clusters of adjacent cells whose centers are closer than this many cells would overlap. */
-const MERGE_DISTANCE_CELLS = 0.7;
+const MERGE_DISTANCE_CELLS = 0.8;
 const MAX_MERCATOR_LAT = 85;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -41,10 +41,3 @@ export function countValues(values: readonly string[]): ValueCount[] {
     (first, second) => second.count - first.count || (first.value < second.value ? -1 : 1),
   );
 }
-
-/** Returns all `places` when none has a city. */
-export function listPlacesInBusiestCity(places: readonly Place[]): readonly Place[] {
-  const getCityKey = ({ city, countryCode }: Place) => city && `${city} ${countryCode}`;
-  const [busiest] = countValues(places.map(getCityKey));
-  return busiest ? places.filter((place) => getCityKey(place) === busiest.value) : places;
-}

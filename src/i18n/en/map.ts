@@ -7,6 +7,7 @@ export const map = {
   showOffscreen_other: 'Show {{count, number}} places elsewhere',
   search: {
     label: 'Search your places and the world',
+    shortLabel: 'Search places',
     close: 'Close search',
     title: 'Where to?',
     hint: 'Find a saved place by name, city or tag, look up a town or venue, or paste a map link.',
@@ -81,6 +82,7 @@ export const map = {
     unchanged: 'Nothing needed changing',
     tag: {
       action: 'Tag',
+      actionLabel: 'Tag places',
       title_one: 'Tag 1 place',
       title_other: 'Tag {{count, number}} places',
       field: 'New tag',
@@ -92,6 +94,7 @@ export const map = {
     },
     change: {
       action: 'Change',
+      actionLabel: 'Change places',
       title_one: 'Change 1 place',
       title_other: 'Change {{count, number}} places',
       visited: 'Mark as visited',

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View, type TextInput } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type TextInput,
+} from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/search/SearchField';
@@ -9,6 +15,8 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { spacing } from '../../styles/tokens';
 import { MapSuggestions, type SuggestionHandlers } from './MapSuggestions';
+
+const FULL_LABEL_MIN_WIDTH = 385;
 
 interface MapSearchProps extends SuggestionHandlers {
   top: number;
@@ -21,6 +29,8 @@ export function MapSearch({ top, isOpen, onOpenChange, ...handlers }: MapSearchP
   const { t } = useTranslation('map');
   const styles = useStyles();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_LABEL_MIN_WIDTH;
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   if (!isOpen && text !== '') setText('');
@@ -40,6 +50,7 @@ export function MapSearch({ top, isOpen, onOpenChange, ...handlers }: MapSearchP
           ref={inputRef}
           variant="floating"
           label={t('search.label')}
+          placeholder={isNarrow ? t('search.shortLabel') : undefined}
           value={text}
           onChangeText={setText}
           onFocus={() => onOpenChange(true)}

@@ -87,7 +87,7 @@ export const ClusterMarker = memo(function ClusterMarker({ count, ...props }: Cl
   );
 });
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   frame: {
     width: CLUSTER_HALO_SIZE,
     height: CLUSTER_HALO_SIZE,
@@ -107,6 +107,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
+    borderWidth: isDark ? 2 : 0,
+    borderColor: colors.onInverseSurface,
     backgroundColor: colors.inverseSurface,
   },
 }));

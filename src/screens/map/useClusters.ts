@@ -14,7 +14,8 @@ import { getRegionAround } from '../../adapters/map/region';
 import type { MapViewHandle } from '../../adapters/map/types';
 import { clusterPoints } from '../../domain/clustering/clusterPoints';
 import type { Place } from '../../domain/model/place';
-import { filterPlaces, listPlacesInBusiestCity } from '../../domain/places/placeFilter';
+import { listHomePlaces } from '../../domain/places/homePlaces';
+import { filterPlaces } from '../../domain/places/placeFilter';
 import { useAppSelector } from '../../store/hooks';
 import { selectPinnedPlaces, selectStartRegion } from '../../store/map/mapSelectors';
 import { selectPartnerPlaces } from '../../store/places/placeSelectors';
@@ -40,7 +41,7 @@ export function useClusters(
   const hadPlaces = useRef(hasPlaces);
   const showFirstPlaces = useEffectEvent(() => {
     if (clusters.length > 0 || selectedPlace) return;
-    mapRef.current?.fitToPoints(listPlacesInBusiestCity(allPlaces));
+    mapRef.current?.fitToPoints(listHomePlaces(allPlaces));
   });
   useEffect(() => {
     if (hasPlaces && !hadPlaces.current) showFirstPlaces();

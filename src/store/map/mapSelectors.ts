@@ -3,7 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import { getRegionAround } from '../../adapters/map/region';
 import type { MapRegion } from '../../adapters/map/types';
 import type { Place } from '../../domain/model/place';
-import { countValues, listPlacesInBusiestCity } from '../../domain/places/placeFilter';
+import { listHomePlaces } from '../../domain/places/homePlaces';
+import { countValues } from '../../domain/places/placeFilter';
 import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
 import type { RootState } from '../types';
 
@@ -11,7 +12,7 @@ import type { RootState } from '../types';
 const DEFAULT_REGION: MapRegion = { lat: 47, lon: 6, latDelta: 36, lonDelta: 30 };
 
 const selectHomeRegion = createSelector([selectPlaces], (places) =>
-  places.length > 0 ? getRegionAround(listPlacesInBusiestCity(places)) : DEFAULT_REGION,
+  places.length > 0 ? getRegionAround(listHomePlaces(places)) : DEFAULT_REGION,
 );
 
 /** The region last viewed, or else the city with the most places. */

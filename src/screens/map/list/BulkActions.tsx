@@ -75,6 +75,7 @@ export function BulkActions({ places, onDone }: BulkActionsProps) {
         variant="secondary"
         icon="pricetag"
         label={t('bulk.tag.action')}
+        accessibilityLabel={t('bulk.tag.actionLabel')}
         onPress={() => setOpenSheet('tag')}
       />
       <Button
@@ -82,6 +83,7 @@ export function BulkActions({ places, onDone }: BulkActionsProps) {
         variant="secondary"
         icon="create"
         label={t('bulk.change.action')}
+        accessibilityLabel={t('bulk.change.actionLabel')}
         onPress={() => setOpenSheet('change')}
       />
       <Button

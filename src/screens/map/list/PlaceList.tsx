@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { useLocate } from '../../../components/map/useLocate';
+import { useTheme } from '../../../contexts/ThemeContext';
 import { createDraftAt } from '../../../domain/places/createDraft';
 import { filterPlaces, isFilterActive } from '../../../domain/places/placeFilter';
 import { sortPlaces, type PlaceSortOrder } from '../../../domain/places/sortPlaces';
@@ -38,6 +39,7 @@ interface PlaceListProps {
 export function PlaceList({ filter, onClearFilter, onShowMap }: PlaceListProps) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
+  const { shadows } = useTheme();
   const openPlace = useOpenPlace();
   const { position, locate } = useLocate();
   const mapCenter = useAppSelector(selectStartRegion);
@@ -56,7 +58,14 @@ export function PlaceList({ filter, onClearFilter, onShowMap }: PlaceListProps) 
     if (order === 'distance' && !position) void locate();
   }
 
-  const addPlace = () => navigation.navigate('PlaceForm', { draft: createDraftAt(origin) });
+  function addPlace() {
+    // The center of the map is only a starting point for the pin.
+    const draft = { ...createDraftAt(origin), isApproximate: position === null };
+    navigation.navigate('PlaceForm', { draft });
+  }
+
+  const addPlaceAction = { icon: 'add', label: t('list.addPlace'), onPress: addPlace } as const;
+  const isAtlasEmpty = places.length === 0 && !isFilterActive(filter);
   const emptyState = isFilterActive(filter) ? (
     <EmptyState
       icon="funnel"
@@ -66,8 +75,10 @@ export function PlaceList({ filter, onClearFilter, onShowMap }: PlaceListProps) 
     />
   ) : (
     <EmptyState
+      isCompact
       title={t('empty.title')}
       message={t('empty.listHint')}
+      action={addPlaceAction}
       secondaryAction={{
         label: t('empty.importFile'),
         icon: 'download-outline',
@@ -111,7 +122,7 @@ export function PlaceList({ filter, onClearFilter, onShowMap }: PlaceListProps) 
         <BulkActions places={selection.places} onDone={selection.cancel} />
       ) : (
         <View style={styles.floatingButtons}>
-          <Button icon="add" label={t('list.addPlace')} onPress={addPlace} />
+          {!isAtlasEmpty && <Button {...addPlaceAction} style={{ boxShadow: shadows.floating }} />}
           {onShowMap && (
             <IconButton variant="floating" icon="map" label={t('showMap')} onPress={onShowMap} />
           )}
