@@ -54,6 +54,7 @@ export const partner = {
     unlinkedTitle: 'No partner linked',
     unlinkedMessage: 'Invite your partner to see each other’s places.',
     openSettings: 'Open Settings',
+    openMap: 'Open the map',
     signedOutTitle: 'Explore together',
   },
   details: {

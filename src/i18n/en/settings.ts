@@ -27,7 +27,8 @@ export const settings = {
   },
   signOut: {
     title: 'Sign out',
-    message: 'Your partner’s places leave this phone. What about your own?',
+    message:
+      'This phone stops syncing and removes any places shared with you. What about your own?',
     keep: 'Keep my atlas on this phone',
     keepDescription: 'It carries on working, without syncing.',
     erase: 'Erase it from this phone',
@@ -55,7 +56,7 @@ export const settings = {
   },
   deletion: {
     exportFirst: 'Export a backup first',
-    device: 'Erase this phone',
+    device: 'Erase this phone’s atlas',
     deviceDescription: 'Your account and other phones keep what has synced.',
     deviceDescriptionWithoutAccount: 'Every place, visit, ranking, date and trip.',
     deviceTitle: 'Erase this phone’s atlas?',

@@ -37,6 +37,10 @@ export function PartnerListPlaceholder() {
         icon="people"
         title={t('list.emptyTitle')}
         message={t('list.emptyMessage', { name: partner.displayName })}
+        action={{
+          label: t('list.openMap'),
+          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' })),
+        }}
       />
     );
   return (

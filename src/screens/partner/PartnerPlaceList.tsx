@@ -8,15 +8,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/search/SearchField';
 import type { Place } from '../../domain/model/place';
-import { filterPlaces } from '../../domain/places/placeFilter';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectNewestPartnerPlaces,
   selectSharedWishlist,
 } from '../../store/partner/partnerSelectors';
-import { selectAllMatchingPartnerPlaces } from '../../store/search/searchSelectors';
+
 import { spacing } from '../../styles/tokens';
-import { FILTER_NAMES, LIST_FILTERS, type FilterName } from './listFilters';
+import { applyListFilter, FILTER_NAMES, LIST_FILTERS, type FilterName } from './listFilters';
 import { PartnerPlaceRow } from './PartnerPlaceRow';
 
 /** Otherwise a place that arrives at the top would be inserted above the visible rows. */
@@ -30,15 +29,12 @@ export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
   const sharedWishlist = useAppSelector(selectSharedWishlist);
-  const matches = useAppSelector((state) =>
-    query ? selectAllMatchingPartnerPlaces(state, query) : selectNewestPartnerPlaces(state),
+  const allPlaces = useAppSelector(selectNewestPartnerPlaces);
+  const candidates = filterName === 'both' ? sharedWishlist : allPlaces;
+  const places = useMemo(
+    () => applyListFilter(candidates, filterName, query),
+    [candidates, filterName, query],
   );
-
-  const places = useMemo(() => {
-    if (filterName !== 'both') return filterPlaces(matches, LIST_FILTERS[filterName].condition);
-    const sharedPlaces = new Set(sharedWishlist);
-    return matches.filter((place) => sharedPlaces.has(place));
-  }, [filterName, matches, sharedWishlist]);
 
   function clearFilters() {
     setFilterName('all');

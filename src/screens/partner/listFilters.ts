@@ -1,5 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { IconName } from '../../components/Icon';
-import type { PlaceFilter } from '../../domain/places/placeFilter';
+import type { Place } from '../../domain/model/place';
+import { filterPlaces, type PlaceFilter } from '../../domain/places/placeFilter';
+import { normalizeText } from '../../domain/text/normalizeText';
 
 export const FILTER_NAMES = ['all', 'wishlist', 'bucketList', 'both', 'visited'] as const;
 export type FilterName = (typeof FILTER_NAMES)[number];
@@ -12,3 +16,19 @@ export const LIST_FILTERS: Record<FilterName, { icon?: IconName; condition: Plac
   both: { icon: 'heart', condition: {} },
   visited: { icon: 'checkmark-circle', condition: { status: 'visited' } },
 };
+
+const getSearchableText = weakMapMemoize((place: Place) =>
+  normalizeText([place.name, place.city, place.country, ...place.tags].join(' ')),
+);
+
+/** Keeps the places that pass the filter and contain every word of `query`. */
+export function applyListFilter(
+  places: readonly Place[],
+  filterName: FilterName,
+  query: string,
+): readonly Place[] {
+  const words = normalizeText(query).split(' ').filter(Boolean);
+  return filterPlaces(places, LIST_FILTERS[filterName].condition).filter((place) =>
+    words.every((word) => getSearchableText(place).includes(word)),
+  );
+}

@@ -35,7 +35,7 @@ export function AccountSection() {
 
   const editButton = status === 'signedIn' && (
     <IconButton
-      icon="pencil"
+      icon="create-outline"
       variant="tonal"
       label={t('account.editName')}
       onPress={() => setOpenSheet('displayName')}

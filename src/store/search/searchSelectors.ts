@@ -40,12 +40,6 @@ export const selectMatchingPartnerPlaces = createSearchSelector(
   PARTNER_RESULT_LIMIT,
 );
 
-export const selectAllMatchingPartnerPlaces = createSearchSelector(
-  partnerIndex,
-  selectPartnerPlacesById,
-  Infinity,
-);
-
 /** Indexes up to `maxCount` places ahead of the next search. Returns true when more remain. */
 export function indexPlaces(
   ownPlaces: ReadonlyMap<string, Place>,

@@ -1,0 +1,13 @@
+import { createPlace } from '../../testing/factories';
+import { applyListFilter } from './listFilters';
+
+const cafe = createPlace({ name: 'Café Central', city: 'Vienna', status: 'visited' });
+const park = createPlace({ name: 'Central Park', city: 'New York', status: 'wishlist' });
+
+it('matches words of the name and city, without accents', () => {
+  expect(applyListFilter([cafe, park], 'all', 'vien cafe')).toEqual([cafe]);
+});
+
+it('combines the query with the filter', () => {
+  expect(applyListFilter([cafe, park], 'wishlist', 'central')).toEqual([park]);
+});
