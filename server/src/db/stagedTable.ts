@@ -77,8 +77,8 @@ async function copyIndexes(transaction: Transaction, tableName: string): Promise
 }
 
 /**
- * Replaces `table` with the staged rows and returns their count. The new table
- * is indexed beside the old one, so readers wait only from the final DROP until the commit.
+ * Replaces `table` with the staged rows and returns their count. The new table is indexed beside the
+ * old one, so readers wait only from the final DROP until the commit.
  */
 export async function swapStagedTable(
   transaction: Transaction,
@@ -91,6 +91,8 @@ export async function swapStagedTable(
   );
   await copyIndexes(transaction, getTableName(table));
   await transaction.execute(sql`analyze ${newTable}`);
+  // Behind a long reader such as pg_dump, a waiting DROP would block every look-up.
+  await transaction.execute(sql`set local lock_timeout = '10s'`);
   await transaction.execute(
     sql`drop table ${table}; alter table ${newTable} set schema public; drop schema staging`,
   );

@@ -7,7 +7,7 @@ import {
   getWholeNameLexeme,
   MAJOR_PLACE_LEXEME,
 } from './lexemes.js';
-import { normalizeText, splitWords } from './normalizeText.js';
+import { normalizeText } from './normalizeText.js';
 
 export const NAME_SEPARATOR = '|';
 
@@ -21,10 +21,10 @@ interface SearchablePlace extends Coordinates {
   notability: number;
   name: string;
   alternateNames: readonly string[];
-  /** Context whose words match from their first letter, such as a venue's city. */
-  prefixContext: string;
-  /** Context whose words match only in full, such as a venue's street. */
-  wholeWordContext: string;
+  /** Normalised context words that match from their first letter, such as a venue's city. */
+  prefixWords: readonly string[];
+  /** Normalised context words that match only in full, such as a venue's street. */
+  wholeWords: readonly string[];
 }
 
 /** Adds each word and its prefixes of at least `minLength` characters. */
@@ -54,8 +54,7 @@ export function createSearchColumns(place: SearchablePlace) {
   const primaryName = normalizeText(place.name);
   const names = new Set([primaryName, ...place.alternateNames.map(normalizeText)]);
   names.delete('');
-  const prefixWords = splitWords(place.prefixContext);
-  const contextWords = new Set([...prefixWords, ...splitWords(place.wholeWordContext)]);
+  const contextWords = new Set([...place.prefixWords, ...place.wholeWords]);
 
   const lexemes = new Set(getContainingCellLexemes(place, place.kind));
   const isMajor = place.notability >= MIN_MAJOR_NOTABILITY;
@@ -65,7 +64,7 @@ export function createSearchColumns(place: SearchablePlace) {
     else if (isMajor) addName(lexemes, name, MIN_ALTERNATE_PREFIX_LENGTH);
     else for (const word of name.split(' ')) lexemes.add(getNameLexeme(word));
   }
-  addPrefixes(lexemes, prefixWords, 1, getContextLexeme);
+  addPrefixes(lexemes, place.prefixWords, 1, getContextLexeme);
   for (const word of contextWords) lexemes.add(getContextLexeme(word));
   return {
     searchNames: [...names].join(NAME_SEPARATOR),

@@ -66,7 +66,9 @@ export async function importRegion(db: Database, options: ImportOptions) {
     roadGraphDirectory: roadGraphOutcome === 'built' ? graphDirectory : null,
     source: describeSource(extracts),
   }).catch(async (error: unknown) => {
-    await removeDirectory(graphDirectory);
+    // An error can also follow the commit, and the new graph is then in service.
+    const region = await getRegion(db);
+    if (region?.roadGraphDirectory !== graphDirectory) await removeDirectory(graphDirectory);
     throw error;
   });
   await removeDirectory(previousRoadGraphDirectory);

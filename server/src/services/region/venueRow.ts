@@ -1,5 +1,6 @@
 import type { venues } from '../../db/schema/placeData.js';
 import type { Coordinates } from '../geo/coordinates.js';
+import { splitWords } from '../geocoding/normalizeText.js';
 import { createSearchColumns } from '../geocoding/searchColumns.js';
 import type { Category } from '../places/categories.js';
 import type { CityIndex } from '../towns/cityIndex.js';
@@ -19,15 +20,15 @@ export interface VenueInput extends Coordinates {
 }
 
 /** Words that a query may add to a name: "louvre museum". */
-const CATEGORY_KEYWORDS: Partial<Record<Category, string>> = {
-  Dining: 'restaurant',
-  Cafe: 'cafe coffee',
-  Bar: 'bar pub',
-  Park: 'park',
-  Museum: 'museum',
-  Stadium: 'stadium',
-  Arena: 'arena',
-  Ballpark: 'ballpark stadium',
+const CATEGORY_KEYWORDS: Partial<Record<Category, string[]>> = {
+  Dining: ['restaurant'],
+  Cafe: ['cafe', 'coffee'],
+  Bar: ['bar', 'pub'],
+  Park: ['park'],
+  Museum: ['museum'],
+  Stadium: ['stadium'],
+  Arena: ['arena'],
+  Ballpark: ['ballpark', 'stadium'],
 };
 
 export function createVenueRow(
@@ -57,8 +58,12 @@ export function createVenueRow(
       alternateNames,
       lat,
       lon,
-      prefixContext: [city.name, addressCity].join(' '),
-      wholeWordContext: [address, city.searchContext, CATEGORY_KEYWORDS[category]].join(' '),
+      prefixWords: splitWords([city.name, addressCity].join(' ')),
+      wholeWords: [
+        ...(address ? splitWords(address) : []),
+        ...city.searchContext.split(' '),
+        ...(CATEGORY_KEYWORDS[category] ?? []),
+      ],
     }),
   };
 }

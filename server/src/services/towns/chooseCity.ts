@@ -1,4 +1,4 @@
-import { getDistanceKm, type Coordinates } from '../geo/coordinates.js';
+import { RADIANS_PER_DEGREE, type Coordinates } from '../geo/coordinates.js';
 import { findCountryCode } from '../geo/countries.js';
 import { normalizeText } from '../geocoding/normalizeText.js';
 import { NAME_SEPARATOR } from '../geocoding/searchColumns.js';
@@ -26,6 +26,23 @@ function preferMatching<Element>(
   return matches.length > 0 ? matches : elements;
 }
 
+function preferSameCountry<Candidate extends CityCandidate>(
+  point: Coordinates,
+  towns: readonly Candidate[],
+) {
+  const isNearBorder = towns.some((town) => town.countryCode !== towns[0]?.countryCode);
+  if (!isNearBorder) return towns;
+  const countryCode = findCountryCode(point);
+  return preferMatching(towns, (town) => town.countryCode === countryCode);
+}
+
+function preferName<Candidate extends CityCandidate>(name: string, towns: readonly Candidate[]) {
+  const searchName = normalizeText(name);
+  return preferMatching(towns, (town) =>
+    town.searchNames.split(NAME_SEPARATOR).includes(searchName),
+  );
+}
+
 /**
  * Returns the town that a traveller would name for `point`: the one in `addressCity` if given, or
  * else the nearest in the same country, with distances weighted in favour of larger towns.
@@ -35,19 +52,17 @@ export function chooseCity<Candidate extends CityCandidate>(
   nearestTowns: readonly Candidate[],
   addressCity?: string | null,
 ): Candidate | undefined {
-  const countryCode = findCountryCode(point);
-  let candidates = preferMatching(nearestTowns, (town) => town.countryCode === countryCode);
-  if (addressCity) {
-    const cityName = normalizeText(addressCity);
-    candidates = preferMatching(candidates, (town) =>
-      town.searchNames.split(NAME_SEPARATOR).includes(cityName),
-    );
-  }
+  const domesticTowns = preferSameCountry(point, nearestTowns);
+  const longitudeScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
   let bestTown: Candidate | undefined;
   let minWeightedDistance = Infinity;
-  for (const town of candidates) {
-    const extent = Math.max(town.population ?? 0, MIN_POPULATION) ** EXTENT_EXPONENT;
-    const weightedDistance = getDistanceKm(point, town) / extent;
+  for (const town of addressCity ? preferName(addressCity, domesticTowns) : domesticTowns) {
+    const population = Math.max(town.population ?? 0, MIN_POPULATION);
+    // An import compares millions of pairs, and a flat projection is accurate at this range.
+    const northDegrees = town.lat - point.lat;
+    const eastDegrees = (((town.lon - point.lon + 540) % 360) - 180) * longitudeScale;
+    const weightedDistance =
+      Math.sqrt(northDegrees ** 2 + eastDegrees ** 2) / population ** EXTENT_EXPONENT;
     if (weightedDistance < minWeightedDistance) {
       bestTown = town;
       minWeightedDistance = weightedDistance;

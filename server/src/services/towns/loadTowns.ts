@@ -4,6 +4,7 @@ import type { Database, Transaction } from '../../db/client.js';
 import { townDatasets, towns } from '../../db/schema/placeData.js';
 import { lockPlaceData, stageRows, swapStagedTable } from '../../db/stagedTable.js';
 import { getCountryAliases, getCountryName } from '../geo/countries.js';
+import { splitWords } from '../geocoding/normalizeText.js';
 import { createSearchColumns } from '../geocoding/searchColumns.js';
 import { addStagedWords } from '../geocoding/spelling.js';
 import { createParentFinder } from './districts.js';
@@ -45,8 +46,8 @@ function createTownRow(town: TownInput, parent: TownInput | undefined): typeof t
       alternateNames: town.alternateNames,
       lat,
       lon,
-      prefixContext: [parent?.name, region, getCountryName(countryCode)].join(' '),
-      wholeWordContext: [regionAbbreviation, getCountryAliases(countryCode)].join(' '),
+      prefixWords: splitWords([parent?.name, region, getCountryName(countryCode)].join(' ')),
+      wholeWords: splitWords([regionAbbreviation, getCountryAliases(countryCode)].join(' ')),
     }),
   };
 }
