@@ -1,21 +1,15 @@
 import type { Database } from '../../src/db/client.js';
 import { replaceRegion } from '../../src/services/region/replaceRegion.js';
 import type { VenueInput } from '../../src/services/region/venueRow.js';
-import { replaceTowns } from '../../src/services/towns/loadTowns.js';
+import { createTown, loadTestTowns, TEST_SOURCE } from './placeData.js';
 
-const VALENCIA = {
-  geonameId: 1,
+const VALENCIA = createTown({
   name: 'Valencia',
-  alternateNames: [],
   lat: 39.47,
   lon: -0.377,
   countryCode: 'ES',
-  region: null,
-  adminCodes: [],
-  population: 800_000,
   timezone: 'Europe/Madrid',
-  isSection: false,
-};
+});
 export const MESTALLA: VenueInput = {
   externalId: 'osm:way:1',
   name: 'Mestalla',
@@ -36,7 +30,11 @@ export async function loadTestRegion(
   db: Database,
   overrides: Partial<Parameters<typeof replaceRegion>[1]>,
 ) {
-  await db.transaction((transaction) => replaceTowns(transaction, [VALENCIA]));
-  const source = { name: 'Test', date: '2027-01-01', isSample: false };
-  await replaceRegion(db, { venues: [], roadGraphDirectory: null, source, ...overrides });
+  await loadTestTowns(db, [VALENCIA]);
+  await replaceRegion(db, {
+    venues: [],
+    roadGraphDirectory: null,
+    source: TEST_SOURCE,
+    ...overrides,
+  });
 }
