@@ -11,7 +11,7 @@ const WKT_SHAPE_PATTERN = /^(MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/i;
 const DIGIT_PATTERN = /\d/;
 
 /** Returns NaN for text that is not an angle. A comma is always decimal: no angle has thousands. */
-function parseAngle(cell = ''): number {
+export function parseAngle(cell = ''): number {
   const text = cell.replace('−', '-').replace(/^'|°$/g, '').replace(',', '.');
   if (NUMBER_PATTERN.test(text)) return Number(text);
   return parseDmsAngle(text.replace(/^([\d.]+)\s*([NSEW])$/i, '$1°$2')) ?? NaN;

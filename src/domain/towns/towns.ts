@@ -36,3 +36,9 @@ export function listTowns(): readonly Town[] {
   });
   return cachedTowns;
 }
+
+/** Returns the ISO 3166-1 alpha-2 code for an English name in any case, or an empty string. */
+export function getCountryCode(countryName: string): string {
+  const entries = Object.entries(loadTownTable().countryNames);
+  return entries.find(([, name]) => name.toLowerCase() === countryName.toLowerCase())?.[0] ?? '';
+}
