@@ -8,13 +8,7 @@ import type {
   UnlocatedPlaceFields,
 } from '../import/queuedImport';
 import { TIMES_OF_DAY, VIBES } from '../model/datePlan';
-import {
-  MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
-  MAX_TAG_COUNT,
-  PLACE_STATUSES,
-  type PreviousNote,
-} from '../model/place';
+import { PLACE_STATUSES, type PreviousNote } from '../model/place';
 import type { RecordByType, RecordType } from '../model/records';
 import { tripSchema } from './tripSchema';
 import {
@@ -28,7 +22,7 @@ import {
 } from './valueSchemas';
 
 const placeDescription = {
-  name: string().required().max(MAX_NAME_LENGTH),
+  name: string().required(),
   address: optionalText,
   city: text,
   country: text,
@@ -42,13 +36,16 @@ const unlocatedFieldsSchema: ObjectSchema<UnlocatedPlaceFields> = object({
   status: string().oneOf(PLACE_STATUSES).required(),
   onBucketList: boolean().required(),
   isPrivate: boolean().required(),
-  notes: text.max(MAX_NOTES_LENGTH),
-  tags: array(text).max(MAX_TAG_COUNT).required(),
+  notes: text,
+  tags: array(text).required(),
   sourceUrl: optionalText,
   isApproximate: boolean().required(),
 });
 
-/** The compiler checks each schema against its record type, so a new field cannot be missed. */
+/**
+ * The compiler checks each schema against its record type, so a new field cannot be missed. Length
+ * limits are left to the forms: they must never make a backup impossible to restore.
+ */
 export const RECORD_SCHEMAS: { [Type in RecordType]: ObjectSchema<RecordByType[Type]> } = {
   place: unlocatedFieldsSchema.shape({ id, createdAt: instant, ...coordinates }),
   rankingEntry: object({

@@ -18,7 +18,7 @@ export const files = {
       steps: [
         'Open Google Takeout and tap “Deselect all”.',
         'Tick “Saved” and “Maps (your places)”, then create the export.',
-        'Download the zip that Google e-mails you and choose it here. There’s no need to unzip it.',
+        'Download the zip when it’s ready and choose it here, without unzipping it.',
       ],
     },
     myMaps: {
@@ -101,11 +101,10 @@ export const files = {
     status: 'Add them as',
     ownStatus: 'Places with a status in the file keep it.',
     private: 'Keep them private',
-    privateHint: 'Only on this phone: never synced, shared or looked up',
+    privateHint: 'Only on this phone',
     approximatePins_one: 'Pin {{count, number}} place approximately',
     approximatePins_other: 'Pin {{count, number}} places approximately',
-    approximatePinsHint:
-      'The file only hints at where they are, so a pin can be a few kilometres off',
+    approximatePinsHint: 'They can be a few kilometres off',
     approximate: 'Approximate',
     row: 'Row {{number}}',
     import_one: 'Import {{count, number}} place',

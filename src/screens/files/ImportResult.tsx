@@ -47,6 +47,7 @@ export function ImportResult({ fileName, batch, onUndo, onOpenMap }: ImportResul
       }
     >
       <EmptyState
+        isCompact={queuedCount + approximateCount > 0}
         icon="checkmark-done"
         title={t('result.title', { count: importedCount })}
         message={t('result.from', { fileName })}

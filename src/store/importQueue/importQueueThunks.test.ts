@@ -55,7 +55,7 @@ test('replaces a resolved link with a place', async () => {
 
 test('moves the existing place when a pin is resolved', async () => {
   const { dispatch, getState, place } = await createStoreWithPin([createPlace()]);
-  dispatch(resolveQueuedImport(place.id, { ...place, lat: 1 }));
+  dispatch(resolveQueuedImport(place.id, { ...place, lat: 1, isApproximate: false }));
   expect(selectPlaces(getState())).toEqual([{ ...place, lat: 1, isApproximate: false }]);
 });
 

@@ -61,19 +61,18 @@ export function removeQueuedImports(ids: readonly string[]): AppThunk<ImportQueu
 }
 
 /**
- * Saves the item as a place at a confirmed location and dequeues it. The place takes the id of the
+ * Saves the item as a place and dequeues it. The place takes the id of the
  * item, so an older backup cannot queue it again. A pin updates its existing place.
  */
 export function resolveQueuedImport(id: string, fields: PlaceFields): AppThunk<Place> {
   return (dispatch, getState) => {
-    const confirmedFields = { ...fields, isApproximate: false };
     const pinnedPlace = getState().atlas.place.get(id);
     if (pinnedPlace) {
-      dispatch(updatePlace(id, confirmedFields));
+      dispatch(updatePlace(id, fields));
       dispatch(commitImportQueueChange({ deletedIds: [id] }));
-      return { ...pinnedPlace, ...confirmedFields };
+      return { ...pinnedPlace, ...fields };
     }
-    const place = { ...dispatch(buildPlace(confirmedFields)), id };
+    const place = { ...dispatch(buildPlace(fields)), id };
     dispatch(commitImportQueueChange({ deletedIds: [id] }, [createUpsert('place', place)]));
     return place;
   };
