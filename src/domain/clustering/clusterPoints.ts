@@ -24,10 +24,17 @@ export interface Cluster<Point> extends Coordinates {
   points: Point[];
 }
 
+interface Cell<Point> {
+  points: Point[];
+  latSum: number;
+  lonSum: number;
+}
+
 /** Returns the Web Mercator ordinate of `lat`, in the unit of degrees of longitude. */
 function projectLatitude(lat: number): number {
-  const clampedLat = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat));
-  return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
+  if (lat > MAX_MERCATOR_LAT) return 180;
+  if (lat < -MAX_MERCATOR_LAT) return -180;
+  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 
 /** Returns the signed difference `toLon - fromLon`, measured the shorter way round. */
@@ -42,34 +49,36 @@ function getColumnCount(lonDelta: number, viewportWidth: number): number {
   return Math.max(1, Math.min(MAX_COLUMN_COUNT, columnCount));
 }
 
+/** This loop runs for every place on each map move, so it avoids calls and allocations. */
 function groupByCell<Point extends Coordinates>(
   points: readonly Point[],
   viewport: Viewport,
   columnCount: number,
-): Map<number, Point[]> {
+): Map<number, Cell<Point>> {
   const cellDegrees = 360 / columnCount;
   const maxLatOffset = viewport.latDelta / 2 + MARGIN_CELL_COUNT * cellDegrees;
   const maxLonOffset = viewport.lonDelta / 2 + MARGIN_CELL_COUNT * cellDegrees;
-  const cells = new Map<number, Point[]>();
+  const south = viewport.lat - maxLatOffset;
+  const north = viewport.lat + maxLatOffset;
+  const west = viewport.lon - maxLonOffset;
+  const cells = new Map<number, Cell<Point>>();
   points.forEach((point) => {
-    if (Math.abs(point.lat - viewport.lat) > maxLatOffset) return;
-    if (Math.abs(getLongitudeOffset(viewport.lon, point.lon)) > maxLonOffset) return;
-    const row = Math.floor((projectLatitude(point.lat) + 180) / cellDegrees);
-    const key = row * (columnCount + 1) + Math.floor((point.lon + 180) / cellDegrees);
+    const { lat, lon } = point;
+    if (lat < south || lat > north || (lon - west + 720) % 360 > 2 * maxLonOffset) return;
+    // `| 0` truncates; both operands are positive.
+    const row = ((projectLatitude(lat) + 180) / cellDegrees) | 0;
+    const key = row * (columnCount + 1) + (((lon + 180) / cellDegrees) | 0);
     const cell = cells.get(key);
-    if (cell) cell.push(point);
-    else cells.set(key, [point]);
+    if (!cell) return void cells.set(key, { points: [point], latSum: lat, lonSum: lon });
+    cell.points.push(point);
+    cell.latSum += lat;
+    cell.lonSum += lon;
   });
   return cells;
 }
 
-function createCluster<Point extends Coordinates>(id: string, points: Point[]): Cluster<Point> {
-  return {
-    id,
-    points,
-    lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
-    lon: points.reduce((sum, { lon }) => sum + lon, 0) / points.length,
-  };
+function createCluster<Point>(id: string, { points, latSum, lonSum }: Cell<Point>): Cluster<Point> {
+  return { id, points, lat: latSum / points.length, lon: lonSum / points.length };
 }
 
 /** Moves the points of each cluster into a larger one that it would overlap. */
@@ -82,7 +91,8 @@ function mergeOverlapping<Point>(clusters: Cluster<Point>[], minDegrees: number)
     const y = projectLatitude(cluster.lat);
     const neighbor = kept.find(
       (other) =>
-        Math.abs(other.y - y) < minDegrees &&
+        other.y - y < minDegrees &&
+        y - other.y < minDegrees &&
         Math.hypot(other.y - y, getLongitudeOffset(other.cluster.lon, cluster.lon)) < minDegrees,
     );
     if (neighbor) neighbor.cluster.points = neighbor.cluster.points.concat(cluster.points);
@@ -101,8 +111,8 @@ export function clusterPoints<Point extends Coordinates>(
   viewportWidth: number,
 ): Cluster<Point>[] {
   const columnCount = getColumnCount(viewport.lonDelta, viewportWidth);
-  const clusters = Array.from(groupByCell(points, viewport, columnCount), ([key, cellPoints]) =>
-    createCluster(`${columnCount}:${key}`, cellPoints),
+  const clusters = Array.from(groupByCell(points, viewport, columnCount), ([key, cell]) =>
+    createCluster(`${columnCount}:${key}`, cell),
   );
   return mergeOverlapping(clusters, (MERGE_DISTANCE_CELLS * 360) / columnCount);
 }
