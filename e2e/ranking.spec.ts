@@ -39,11 +39,7 @@ test('acceptance 3: ranks an eighth restaurant in at most 3 comparisons, with sc
     records: createRankedRecords(createPlaces(['A', 'B', 'C', 'D', 'E', 'F', 'G'])),
     places: [createPlace({ name: 'Bistro Sud', status: 'wishlist' })],
   });
-  await page
-    .getByRole('combobox')
-    .or(page.getByRole('searchbox'))
-    .or(page.getByRole('textbox'))
-    .fill('Bistro Sud');
+  await page.getByRole('searchbox').fill('Bistro Sud');
   await page
     .getByRole('button', { name: /^Bistro Sud/ })
     .first()

@@ -43,3 +43,23 @@ defineScreens('compare', {}, async ({ page, device, capture }) => {
   await pressButton('Too close');
   await capture('compare-result');
 });
+
+defineScreens('log visit', {}, async ({ page, device, capture }) => {
+  const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).first().click();
+  await page.getByRole('searchbox').fill('grand old riverside');
+  await pressButton(/^The Grand Old/);
+  await pressButton('Log visit');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Oysters by the window, then a walk.');
+  await capture('visit-form');
+
+  await pressButton('Back');
+  await capture('visit-discard');
+  await pressButton('Keep editing');
+  await pressButton('Save visit');
+  await capture('compare-long-name');
+
+  await pressButton('Skip');
+  await device.openTab('Rankings');
+  await pressButton(/^Rank all/);
+  await capture('rank-visited');
+});

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../hooks/createThemedStyles';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { spacing } from '../styles/tokens';
 
 interface ScreenProps {
@@ -32,6 +33,7 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollProps = useFocusedInputScroll();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
@@ -41,6 +43,7 @@ export function Screen({
       {header}
       {isScrollable ? (
         <ScrollView
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.scrollContent,

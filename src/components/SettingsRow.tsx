@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { useTheme } from '../contexts/ThemeContext';
@@ -101,7 +101,14 @@ export function SwitchRow({
 }: SwitchRowProps) {
   return (
     <View style={styles.row}>
-      <RowContent {...contentProps} />
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={isDisabled ? undefined : () => onChange(!value)}
+        style={styles.switchLabel}
+      >
+        <RowContent {...contentProps} />
+      </Pressable>
       <Switch
         aria-label={contentProps.label}
         value={value}
@@ -128,6 +135,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: spacing.md,
+  },
+  switchLabel: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '45%' },

@@ -67,6 +67,7 @@ export function useComparison(place: Place) {
 
   const rankWithoutQuestions = useEffectEvent(() => applyComparisons([]));
   useEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- The state records the outcome of a database write.
     if (references.length === 0) rankWithoutQuestions();
   }, [references]);
 
