@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Category } from '../domain/model/place';
 import { CATEGORY_ICONS } from '../styles/categories';
@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 const ILLUSTRATION_SIZE = 164;
 const COMPACT_ILLUSTRATION_SIZE = 96;
+/** In a shorter window, the full illustration would push the action out of view. */
+const MIN_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -34,7 +36,8 @@ export function EmptyState({
   secondaryAction,
   isCompact = false,
 }: EmptyStateProps) {
-  const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
+  const isWindowShort = useWindowDimensions().height < MIN_WINDOW_HEIGHT;
+  const size = isCompact || isWindowShort ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
   const illustrationStyle = [styles.illustration, { width: size, height: size }];
   const iconSize = Math.round(size * 0.38);
   return (

@@ -69,6 +69,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    // Separates the sheet from the scrim in the dark theme.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   fullHeight: { flexGrow: 1 },
   handle: {

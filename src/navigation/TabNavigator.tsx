@@ -14,6 +14,7 @@ import type { TabParamList } from './routes';
 
 const TAB_BAR_HEIGHT = 58;
 const TAB_LABEL_FONT_SIZE = 11;
+const TAB_LABEL_MAX_WIDTH = 72;
 
 const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
   Map: { active: 'map', inactive: 'map-outline' },
@@ -43,7 +44,9 @@ export function TabNavigator() {
           ...typography.label,
           fontSize: TAB_LABEL_FONT_SIZE,
           fontWeight: 'normal',
-          marginHorizontal: -spacing.xs,
+          // The longest label needs the item's padding on a narrow phone.
+          maxWidth: TAB_LABEL_MAX_WIDTH,
+          marginHorizontal: -spacing.sm,
         },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
         tabBarIcon: ({ focused }) => (

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Text } from '../../components/Text';
 import { AppProviders } from '../../contexts/AppProviders';
@@ -37,14 +37,18 @@ async function openScreen(routeName: string, params: object, records = []) {
       </Stack.Navigator>
     </AppProviders>,
   );
-  fireEvent.press(await screen.findByText('Open'));
-  await screen.findByLabelText('Note');
+  const link = await screen.findByText('Open');
+  await act(async () => fireEvent.press(link));
   return { ...context, getVisits: () => selectVisits(context.getState()) };
 }
 
-function saveWithNote(note: string) {
-  fireEvent.changeText(screen.getByLabelText('Note'), note);
-  fireEvent.press(screen.getByRole('button', { name: 'Save visit' }));
+function pressButton(name: string) {
+  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+async function saveWithNote(note: string) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Note'), note));
+  await pressButton('Save visit');
 }
 
 it('saves the visit of a date plan as reviewed, on the day of the date', async () => {
@@ -61,14 +65,14 @@ it('saves the visit of a date plan as reviewed, on the day of the date', async (
   const { getVisits } = await openScreen('LogVisit', { placeId: place.id, datePlanId: plan.id }, [
     createUpsert('datePlan', plan),
   ]);
-  saveWithNote('Lovely');
+  await saveWithNote('Lovely');
   await screen.findByText('Compare');
   expect(getVisits()).toMatchObject([{ date: '2027-01-09', note: 'Lovely', reviewed: true }]);
 });
 
 it('refuses a note over the limit with a message that names it', async () => {
   const { getVisits } = await openScreen('LogVisit', { placeId: place.id });
-  saveWithNote('a'.repeat(MAX_NOTES_LENGTH + 1));
+  await saveWithNote('a'.repeat(MAX_NOTES_LENGTH + 1));
   await screen.findByText('A note can have up to 10,000 characters.');
   expect(getVisits()).toEqual([]);
 });
@@ -78,10 +82,10 @@ it('keeps the note for another attempt when the write fails', async () => {
   jest.spyOn(database, 'transaction').mockImplementationOnce(() => {
     throw new Error('disk I/O error');
   });
-  saveWithNote('Lovely');
+  await saveWithNote('Lovely');
   await screen.findByText(/^Couldn’t save/);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save visit' }));
+  await pressButton('Save visit');
   await screen.findByText('Compare');
   expect(getVisits()).toMatchObject([{ note: 'Lovely' }]);
 });
@@ -91,8 +95,8 @@ it('saves an edited note to the same visit', async () => {
   const { getVisits } = await openScreen('EditVisit', { visitId: visit.id }, [
     createUpsert('visit', visit),
   ]);
-  saveWithNote('Lovely');
-  await waitFor(() => expect(screen.queryByLabelText('Note')).toBeNull());
+  await saveWithNote('Lovely');
+  expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen();
   expect(getVisits()).toEqual([{ ...visit, note: 'Lovely' }]);
 });
 
@@ -101,8 +105,8 @@ it('restores a deleted visit with Undo', async () => {
   const { getVisits } = await openScreen('EditVisit', { visitId: visit.id }, [
     createUpsert('visit', visit),
   ]);
-  fireEvent.press(screen.getByRole('button', { name: 'Delete visit' }));
+  await pressButton('Delete visit');
   expect(getVisits()).toEqual([]);
-  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+  await pressButton('Undo');
   expect(getVisits()).toEqual([visit]);
 });
