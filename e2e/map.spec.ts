@@ -14,7 +14,7 @@ async function addPlaceByLongPress(device: Device, name: string) {
   const { page } = device;
   await device.longPress(page.getByRole('region', { name: 'Map of your places' }), LAND_POINT);
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await getButton(page, /^Save/).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
 }
 
 test('acceptance 1: a place added by long press in airplane mode is still there after a restart', async ({
@@ -122,4 +122,31 @@ test('locate without permission offers the system settings', async ({ page, devi
   await page.getByRole('status').getByRole('button', { name: 'Settings' }).click();
 
   expect(await device.callControl('getOpenedUrls')).toEqual(['app-settings:']);
+});
+
+test('the Partner filter leaves only the partner’s pins, whose cards are read-only', async ({
+  page,
+  device,
+}) => {
+  await device.launch({ scenario: 'demo' });
+  await page.getByRole('checkbox', { name: 'Partner' }).click();
+  await getButton(page, /your partner’s$/)
+    .first()
+    .dispatchEvent('click');
+
+  const card = page.getByRole('region', { name: 'Selected place' });
+  await expect(card).toContainText('Partner’s');
+  await expect(card.getByRole('button')).toHaveText(['Details']);
+  await expect(getButton(page, /, (Visited|Wishlist)$/)).toHaveCount(0);
+});
+
+test('Paste link appears when a link is copied, and opens the import', async ({ page, device }) => {
+  await device.launch();
+  await expect(getButton(page, 'Paste link')).toHaveCount(0);
+  await device.updateSettings({
+    clipboardText: 'https://maps.apple.com/?ll=45.76,4.83&q=Le%20Quai',
+  });
+  await getButton(page, 'Paste link').click();
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Le Quai');
 });

@@ -69,3 +69,11 @@ test('a link in the search field is offered for import', async ({ page, device }
 
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Le Quai');
 });
+
+test('an empty ranking leads to the focused search field', async ({ page, device }) => {
+  await device.launch();
+  await device.openTab('Rankings');
+  await page.getByRole('button', { name: /^Find a/ }).click();
+
+  await expect(getSearchField(page)).toBeFocused();
+});

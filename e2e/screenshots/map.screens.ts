@@ -53,3 +53,11 @@ defineScreens('empty atlas', { scenario: 'empty' }, async ({ page, capture }) =>
   await page.getByRole('button', { name: 'Show list' }).click();
   await capture('list-empty');
 });
+
+defineScreens('shared map', { scenario: 'demo' }, async ({ page, capture }) => {
+  await page.getByRole('checkbox', { name: 'Partner' }).waitFor();
+  await capture('map-with-partner');
+  await page.getByRole('searchbox').fill('cafe');
+  await page.getByText('Sample data').waitFor();
+  await capture('map-search-online');
+});

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -71,6 +71,12 @@ export function LocationPicker<Item extends Candidate>({
       mapRef.current?.fitToPoints([{ lat, lon }]);
     tappedPoint.current = null;
   }, [lat, lon]);
+
+  // Candidates can arrive after the map has opened.
+  const showCandidates = useEffectEvent(() => {
+    if (!value && candidates.length > 0) mapRef.current?.fitToPoints(candidates);
+  });
+  useEffect(() => showCandidates(), [candidates.length]);
 
   function movePin(coordinates: Coordinates) {
     haptics.play('selection');

@@ -1,9 +1,9 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { Coordinates } from '../../domain/geo/coordinates';
 import type { Place } from '../../domain/model/place';
 import { mergeWorldResults, type WorldResult } from '../../domain/search/worldResults';
-import { searchTowns } from '../../domain/towns/searchTowns';
+import { preloadTownSearch, searchTowns } from '../../domain/towns/searchTowns';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectMatchingPartnerPlaces,
@@ -24,6 +24,7 @@ export interface Suggestions {
 
 /** Searches the atlas and the bundled towns at once, and the server after a pause in typing. */
 export function useSuggestions(text: string, near: Coordinates | null = null): Suggestions {
+  useEffect(() => preloadTownSearch(), []);
   const ownPlaces = useAppSelector((state) => selectMatchingPlaces(state, text));
   const partnerPlaces = useAppSelector((state) => selectMatchingPartnerPlaces(state, text));
   const towns = useMemo(() => searchTowns(text, { limit: TOWN_LIMIT, near }), [text, near]);

@@ -82,6 +82,12 @@ function matchQuery(query: string): TownMatch[] {
   return [];
 }
 
+/** Loads the town tables ahead of the first search. */
+export function preloadTownSearch(): void {
+  listTowns();
+  loadTownNameTables();
+}
+
 /** Searches the bundled towns by name prefix, alternate name or one typo. Best match first. */
 export function searchTowns(text: string, options: TownSearchOptions = {}): Town[] {
   const { limit = DEFAULT_LIMIT, near } = options;

@@ -5,7 +5,7 @@ import type { MapRegion } from '../../adapters/map/types';
 import type { Place } from '../../domain/model/place';
 import { listHomePlaces } from '../../domain/places/homePlaces';
 import { countValues } from '../../domain/places/placeFilter';
-import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
+import { selectPartnerPlaces, selectPlaces, selectPlacesById } from '../places/placeSelectors';
 import type { RootState } from '../types';
 
 /** Europe and North Africa: mostly land, so that a first long press finds a town. */
@@ -20,14 +20,18 @@ export function selectStartRegion(state: RootState): MapRegion {
   return state.map.lastRegion ?? selectHomeRegion(state);
 }
 
-/** The user's places, and those of the partner's that one of the user's pins would not cover. */
+/** The user's places, and those of the partner's that share no id or coordinates with them. */
 export const selectPinnedPlaces = createSelector(
-  [selectPlaces, selectPartnerPlaces],
-  (ownPlaces, partnerPlaces) => {
+  [selectPlaces, selectPlacesById, selectPartnerPlaces],
+  (ownPlaces, ownPlacesById, partnerPlaces) => {
     if (partnerPlaces.length === 0) return ownPlaces;
     const ownLonByLat = new Map<number, number>();
     for (const { lat, lon } of ownPlaces) ownLonByLat.set(lat, lon);
-    return ownPlaces.concat(partnerPlaces.filter(({ lat, lon }) => ownLonByLat.get(lat) !== lon));
+    return ownPlaces.concat(
+      partnerPlaces.filter(
+        ({ id, lat, lon }) => ownLonByLat.get(lat) !== lon && !ownPlacesById.has(id),
+      ),
+    );
   },
 );
 

@@ -3,6 +3,8 @@ import type { Coordinates } from '../../domain/geo/coordinates';
 import type { AppThunk } from '../types';
 
 const RESULT_LIMIT = 8;
+/** The server refuses a longer query. */
+const MAX_QUERY_LENGTH = 700;
 /** About one kilometer: enough to rank results without sending an exact position. */
 const BIAS_DECIMALS = 2;
 
@@ -17,6 +19,10 @@ export function searchOnline(
       lat: Number(near.lat.toFixed(BIAS_DECIMALS)),
       lon: Number(near.lon.toFixed(BIAS_DECIMALS)),
     };
-    return geocode(api, { q: query, kind, limit: RESULT_LIMIT, ...bias }, signal);
+    return geocode(
+      api,
+      { q: query.slice(0, MAX_QUERY_LENGTH), kind, limit: RESULT_LIMIT, ...bias },
+      signal,
+    );
   };
 }
