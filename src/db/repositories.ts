@@ -1,4 +1,5 @@
 import type { AppDatabase } from './database';
+import { createEventCacheRepository } from './eventCacheRepository';
 import { createImportQueueRepository } from './importQueueRepository';
 import { createOutboxRepository } from './outboxRepository';
 import { createPartnerRepository } from './partnerRepository';
@@ -16,6 +17,7 @@ export function createRepositories(database: AppDatabase) {
     previousNotes: createPreviousNoteRepository(database),
     stagedImports: createStagedImportRepository(database),
     importQueue: createImportQueueRepository(database),
+    eventCache: createEventCacheRepository(database),
 
     /** Runs synchronous repository calls atomically. Transactions do not nest. */
     runTransaction<Result>(callback: () => Result): Result {

@@ -8,6 +8,7 @@ import { PLACE_STATUSES, type Place, type PlaceFields } from '../../domain/model
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { formatLocality, joinDetails } from '../../i18n/formatters';
+import { prefetchEvents } from '../../store/events/eventThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { findDuplicatePlace } from '../../store/placeLookup/placeLookupThunks';
 import { ActionSheet } from '../ActionSheet';
@@ -56,6 +57,7 @@ export function PlaceForm(props: PlaceFormProps) {
 
   function saveFields(fields: PlaceFields) {
     const place = onSave(fields);
+    void dispatch(prefetchEvents(place));
     setIsSaved(true);
     haptics.play('success');
     allowLeaving();

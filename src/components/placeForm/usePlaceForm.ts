@@ -2,14 +2,22 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import type { Coordinates } from '../../domain/geo/coordinates';
+import { getDistanceKm, type Coordinates } from '../../domain/geo/coordinates';
 import type { LocationCandidate } from '../../domain/import/queuedImport';
-import { isTownCandidate, areNamesSimilar, type PlaceDraft } from '../../domain/places/placeDraft';
+import {
+  areNamesSimilar,
+  getDraftLocation,
+  isTownCandidate,
+  type PlaceDraft,
+} from '../../domain/places/placeDraft';
 import { suggestCategory } from '../../domain/places/suggestCategory';
 import { reverseLookup, type Locality } from '../../domain/towns/reverseLookup';
 import { getCountryCode } from '../../domain/towns/towns';
 import { placeFormSchema, type PlaceFormValues } from './placeFormSchema';
 import { createFormValues, formatAngle, parseFormLocation } from './placeFormValues';
+
+/** A shorter move keeps the city, which may be more exact than the nearest bundled town. */
+const LOCALITY_RADIUS_KM = 1;
 
 type FieldName = keyof PlaceFormValues;
 
@@ -28,7 +36,12 @@ export function usePlaceForm(initialDraft: PlaceDraft) {
     resolver: yupResolver(placeFormSchema),
   });
   const lockedFields = useRef(new Set(listLockedFields(draft)));
+  const localityOrigin = useRef(getDraftLocation(draft));
   const [isEdited, setIsEdited] = useState(false);
+
+  function getLocation(): Coordinates | null {
+    return parseFormLocation(form.getValues('lat'), form.getValues('lon'));
+  }
 
   function setValues(values: Partial<PlaceFormValues>) {
     for (const name of Object.keys(values) as FieldName[]) {
@@ -47,6 +60,13 @@ export function usePlaceForm(initialDraft: PlaceDraft) {
 
   function suggestLocality({ city, country, countryCode }: Omit<Locality, 'timezone'>) {
     suggestValues({ city, country, countryCode });
+    localityOrigin.current = getLocation();
+  }
+
+  function isLocalityCurrent(location: Coordinates): boolean {
+    const origin = localityOrigin.current;
+    const isNearOrigin = origin !== null && getDistanceKm(origin, location) < LOCALITY_RADIUS_KM;
+    return isNearOrigin && form.getValues('city') !== '';
   }
 
   function suggestFromEdit({ name, country, lat, lon }: Partial<PlaceFormValues>) {
@@ -63,8 +83,8 @@ export function usePlaceForm(initialDraft: PlaceDraft) {
     }
     if (lat !== undefined || lon !== undefined) {
       setValues({ isApproximate: false });
-      const location = parseFormLocation(form.getValues('lat'), form.getValues('lon'));
-      if (location) suggestLocality(reverseLookup(location));
+      const location = getLocation();
+      if (location && !isLocalityCurrent(location)) suggestLocality(reverseLookup(location));
     }
   }
 
