@@ -6,11 +6,16 @@ import type { ListedVenue } from './provider';
 const BUCKET_LIST_SCORE = 140;
 const WISHLIST_SCORE = 120;
 const FAVORITE_SCORE = 90;
-const MAX_NOTABILITY_SCORE = 40;
+const MAX_NOTABILITY_SCORE = 60;
 const GENERIC_NAME_SCORE = -40;
-const CATEGORY_SCORES: Partial<Record<Category, number>> = { Park: -8, Nature: -4 };
+const AMENITY_NAME_SCORE = -40;
+const CATEGORY_SCORES: Partial<Record<Category, number>> = { Park: -20, Nature: -5 };
 
 const MIN_FAVORITE_RANKING_SCORE = 7;
+
+/** Maps list sports grounds as parks, and petrol stations' counters as cafes. */
+const AMENITY_NAME_PATTERN =
+  /\b(piscina|piscine|pool|polideportivo|playground|infantil|skate ?park|dog park|aire de|area de|gasolinera|station service|shell|repsol|cepsa)\b/;
 
 /** Words that name a kind of venue, and the articles between them, as normalised text. */
 const GENERIC_WORDS = new Set(
@@ -22,17 +27,17 @@ const GENERIC_WORDS = new Set(
 );
 
 /** True for a name such as "Museo" or "Le Café" that does not tell one venue from another. */
-function isGenericName(name: string): boolean {
-  return normalizeText(name)
-    .split(' ')
-    .every((word) => word.length < 2 || GENERIC_WORDS.has(word));
+function isGenericName(normalizedName: string): boolean {
+  return normalizedName.split(' ').every((word) => word.length < 2 || GENERIC_WORDS.has(word));
 }
 
 export function scoreListedVenue({ notability, name, category }: ListedVenue): number {
+  const normalizedName = normalizeText(name);
   return (
     notability * MAX_NOTABILITY_SCORE +
     (CATEGORY_SCORES[category] ?? 0) +
-    (isGenericName(name) ? GENERIC_NAME_SCORE : 0)
+    (isGenericName(normalizedName) ? GENERIC_NAME_SCORE : 0) +
+    (AMENITY_NAME_PATTERN.test(normalizedName) ? AMENITY_NAME_SCORE : 0)
   );
 }
 

@@ -33,6 +33,13 @@ describe('a road trip', () => {
     expect((await world.plan()).days[0].end.name).toBe('Last');
   });
 
+  test('spends the night in a city instead of its suburb', async () => {
+    const world = createTripWorld();
+    world.towns = [createTown('City', 520, 400_000), createTown('Suburb', 545, 20_000)];
+
+    expect((await world.plan()).days[0].end.name).toBe('City');
+  });
+
   test('spends the night in a village when the road passes no town', async () => {
     const world = createTripWorld({ lengthKm: 900 });
     world.towns = [createTown('Village', 500, 300)];

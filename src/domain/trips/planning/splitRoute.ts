@@ -1,25 +1,64 @@
 import type { Waypoint } from '../../model/trip';
-import type { TripDataProvider } from '../provider';
+import type { Town, TripDataProvider } from '../provider';
 import { createOutboundLeg, estimateAccessMinutes, type Leg, MAX_LEG_MINUTES } from './leg';
-import { getPathEnd, getPointAt, type Path, projectOntoPath, rebasePath, slicePath } from './path';
+import {
+  getPathEnd,
+  getPointAt,
+  type Path,
+  type Projection,
+  projectOntoPath,
+  rebasePath,
+  slicePath,
+} from './path';
 
 /** The road driven before a night. It is below `MAX_LEG_MINUTES` to leave a choice of stops. */
 const SPLIT_MINUTES = 335;
 /** Nobody stops for the night this close to the destination. */
 const MIN_LAST_LEG_MINUTES = 40;
 const MAX_TOWN_DISTANCE_KM = 4;
-const SECTION_MARGIN_MINUTES = 15;
+const MAX_SETBACK_MINUTES = 130;
 
-/** Tried in order. `setbackMinutes` are the probed points, counted back from the split. */
+/** A town this close to one several times its size is a suburb, and the larger town is preferred. */
+const SUBURB_MINUTES = 25;
+const SUBURB_POPULATION_RATIO = 3;
+
+/** `setbackMinutes` is the probed point of the road, counted back from the split. */
+function createProbes(minPopulation: number, setbacks: readonly number[]) {
+  return setbacks.map((setbackMinutes) => ({ minPopulation, setbackMinutes }));
+}
+
+/** Tried in order, until one finds a town. */
 const TOWN_SEARCHES = [
-  { minPopulation: 15_000, setbackMinutes: [4, 16, 28, 40, 52, 64] },
-  { minPopulation: 2000, setbackMinutes: [3, 12, 21, 30, 40, 50, 65, 80, 95, 110] },
-  { minPopulation: 0, setbackMinutes: [3, 15, 30, 50, 75, 100, 125] },
+  [...createProbes(15_000, [4, 16, 28, 40, 52, 64]), ...createProbes(70_000, [15, 45])],
+  createProbes(2000, [3, 12, 21, 30, 40, 50, 65, 80, 95, 110]),
+  createProbes(0, [3, 15, 30, 50, 75, 100, 125]),
 ];
 
 interface Overnight {
   town: Waypoint;
   offsetMinutes: number;
+}
+
+type RoadTown = Town & Projection;
+
+function isSuburbOf(town: RoadTown, other: RoadTown): boolean {
+  return (
+    other.population > SUBURB_POPULATION_RATIO * town.population &&
+    Math.abs(other.offsetMinutes - town.offsetMinutes) <= SUBURB_MINUTES
+  );
+}
+
+function selectLastTown(towns: readonly Town[], path: Path, limitMinutes: number) {
+  const section = slicePath(path, limitMinutes - MAX_SETBACK_MINUTES, Infinity);
+  const reachableTowns = towns
+    .map((town) => ({ ...town, ...projectOntoPath(section, town) }))
+    .filter(
+      ({ distanceKm, offsetMinutes }) =>
+        distanceKm <= MAX_TOWN_DISTANCE_KM &&
+        offsetMinutes + estimateAccessMinutes(distanceKm) <= limitMinutes,
+    )
+    .sort((first, second) => second.offsetMinutes - first.offsetMinutes);
+  return reachableTowns.find((town) => !reachableTowns.some((other) => isSuburbOf(town, other)));
 }
 
 /** Returns the last suitable town that `path` passes in time to be reached by `limitMinutes`. */
@@ -29,28 +68,17 @@ async function findOvernight(
   provider: TripDataProvider,
 ): Promise<Overnight> {
   let nearestTownName = '';
-  for (const { minPopulation, setbackMinutes } of TOWN_SEARCHES) {
-    const section = slicePath(
-      path,
-      limitMinutes - Math.max(...setbackMinutes) - SECTION_MARGIN_MINUTES,
-      Infinity,
-    );
-    const towns = await Promise.all(
-      setbackMinutes.map((setback) =>
-        provider.fetchNearestTown(getPointAt(path, limitMinutes - setback), minPopulation),
+  for (const probes of TOWN_SEARCHES) {
+    const results = await Promise.all(
+      probes.map(({ setbackMinutes, minPopulation }) =>
+        provider.fetchNearestTown(getPointAt(path, limitMinutes - setbackMinutes), minPopulation),
       ),
     );
-    const [last] = towns
-      .flatMap((town) => (town ? [{ town, ...projectOntoPath(section, town) }] : []))
-      .filter(
-        ({ distanceKm, offsetMinutes }) =>
-          distanceKm <= MAX_TOWN_DISTANCE_KM &&
-          offsetMinutes + estimateAccessMinutes(distanceKm) <= limitMinutes,
-      )
-      .sort((first, second) => second.offsetMinutes - first.offsetMinutes);
-    if (last) {
-      const { name, lat, lon } = last.town;
-      return { town: { name, lat, lon }, offsetMinutes: last.offsetMinutes };
+    const towns = results.filter((town) => town !== null);
+    const lastTown = selectLastTown(towns, path, limitMinutes);
+    if (lastTown) {
+      const { name, lat, lon, offsetMinutes } = lastTown;
+      return { town: { name, lat, lon }, offsetMinutes };
     }
     nearestTownName = towns[0]?.name ?? nearestTownName;
   }
