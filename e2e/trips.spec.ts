@@ -35,7 +35,7 @@ test('acceptance 7: a 1,400 km road trip has three days with four stops each', a
   for (const dayChip of dayChips) {
     await dayChip.click();
     await expect(dayChip).toBeChecked();
-    await expect(page.getByText(/^0?9:00–18:30/)).toBeVisible();
+    await expect(page.getByText(/^09:00–18:30/)).toBeVisible();
     await expect(getStops(page)).toHaveText([
       /Coffee.*Verified/,
       /Lunch.*Verified/,
@@ -101,7 +101,7 @@ test('a stop opens directions and is saved to the atlas', async ({ page, device 
   await pressButton(page, 'Directions');
   await pressButton(page, 'Save to my atlas');
 
-  await expect(getStops(page).first()).toContainText('From your atlas');
+  await expect(getStops(page).first()).toContainText('In your atlas');
   expect(await device.callControl('getOpenedUrls')).toEqual([
     expect.stringContaining('/maps/dir/'),
   ]);

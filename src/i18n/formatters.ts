@@ -29,6 +29,8 @@ const DATE_STYLES = {
   day: { day: 'numeric' },
   /** 13:05 */
   time: { hour: 'numeric', minute: '2-digit' },
+  /** 09:05 */
+  paddedTime: { hour: '2-digit', minute: '2-digit' },
   /** 13:05 BST */
   timeWithZone: { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' },
   /** 2 Apr 2027, 13:05 */
@@ -49,6 +51,7 @@ export function createFormatters(locale: string, distanceUnit: DistanceUnit) {
     minimumFractionDigits: 1,
     maximumFractionDigits: 1,
   });
+  const { hour12 } = new Intl.DateTimeFormat(locale, DATE_STYLES.time).resolvedOptions();
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
 
   /**
@@ -96,7 +99,7 @@ export function createFormatters(locale: string, distanceUnit: DistanceUnit) {
   return {
     formatDate,
     /** Formats a wall-clock time, HH:mm, with the locale's 12- or 24-hour clock. */
-    formatClockTime: (time: string) => formatDate(`2000-01-01T${time}Z`, 'time', 'UTC'),
+    formatClockTime: (time: string) => formatDate(`2000-01-01T${time}Z`, hour12 ? 'time' : 'paddedTime', 'UTC'),
     formatDistance,
     formatDuration,
     formatNumber: (value: number) => numberFormat.format(value),

@@ -48,7 +48,10 @@ export function createListedCandidates(
 ): Candidate[] {
   const distinctListings = new Map(listings.map((listing) => [listing.externalId, listing]));
   const privatePlaces = new DuplicateIndex(nearbyPlaces.filter((place) => place.isPrivate));
-  const publicPlaces = new DuplicateIndex(nearbyPlaces.filter((place) => !place.isPrivate));
+  const categories = new Set(listings.map((listing) => listing.category));
+  const publicPlaces = new DuplicateIndex(
+    nearbyPlaces.filter((place) => !place.isPrivate && categories.has(place.category)),
+  );
   return [...distinctListings.values()].flatMap((listing) => {
     const identity = getVenueIdentity(listing);
     if (privatePlaces.find(identity)) return [];

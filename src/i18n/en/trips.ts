@@ -28,7 +28,7 @@ export const trips = {
   fromDate: 'from {{date}}',
   form: {
     title: 'Plan a trip',
-    subtitle: 'Coffee, lunch, a sight and dinner each day',
+    subtitle: 'Real stops, day by day',
     type: 'Type of trip',
     typeHints: {
       day: 'Out after breakfast and home in time for dinner.',
@@ -50,6 +50,7 @@ export const trips = {
     searchTownsHint: 'Type the name of a town or city.',
     noTowns: 'No town by that name.',
     offlineTitle: 'Planning needs a connection',
+    offlineSignedOutTitle: 'Planning needs a connection and an account',
     offline: 'You can still build a trip yourself from your saved places.',
     signedOutTitle: 'Planning needs an account',
     signedOut: 'Sign in to have stops found for you, or build a trip yourself from saved places.',
@@ -84,6 +85,7 @@ export const trips = {
     drive: '{{duration}} drive',
     estimatedDrive: 'about {{duration}} drive',
     estimate: '{{duration}} (estimate)',
+    driveFrom: '{{duration}} from {{town}}',
     night: 'Night in {{town}}',
     arriveIn: 'Arrive in {{town}}',
     noStops: 'No stops yet. Add one from your saved places.',
@@ -120,7 +122,7 @@ export const trips = {
     hoursNotListed: 'Hours not listed',
     openUntil: 'Open until {{time}}',
     mayBeClosed: 'May be closed then',
-    saved: 'From your atlas',
+    saved: 'In your atlas',
     unverified: 'Not verified',
     localTime: '{{time}} local time',
     swapLabel: 'Swap {{name}}',

@@ -62,8 +62,9 @@ export function useTripText() {
 
   /** Returns null when the venue's clocks agree with those of the day's departure. */
   function formatLocalTime(day: TripDay, stop: Stop, venue: StopVenue): string | null {
-    const time = formatDate(getArrivalInstant(day, stop), 'time', getTimeZone(venue));
-    return time === formatClockTime(stop.arrive) ? null : t('stop.localTime', { time });
+    const arrival = getArrivalInstant(day, stop);
+    const time = formatDate(arrival, 'time', getTimeZone(venue));
+    return time === formatDate(arrival, 'time', day.timezone) ? null : t('stop.localTime', { time });
   }
 
   /** Returns null for a venue that is not verified. */

@@ -26,7 +26,7 @@ export type TripEdit =
   | { type: 'removeDay'; dayIndex: number };
 
 /** Returns the kind that a place of `category` most likely is when added to `day`. */
-function suggestStopKind(category: Category, day: TripDay): StopKind {
+export function suggestStopKind(category: Category, day: TripDay): StopKind {
   if (category === 'Cafe') return 'coffee';
   if (category === 'Bar') return 'dinner';
   if (category !== 'Dining') return 'sight';

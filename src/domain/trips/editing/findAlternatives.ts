@@ -76,7 +76,7 @@ export async function findAlternatives(
 
 function suitsKind(category: Category, kind: StopKind): boolean {
   if (kind === 'overnight') return category === 'Other';
-  if (kind === 'sight') return category !== 'Cafe' && category !== 'Dining';
+  if (kind === 'sight') return !['Cafe', 'Dining', 'Bar'].includes(category);
   return SLOT_CATEGORIES[kind].includes(category) || (kind === 'dinner' && category === 'Bar');
 }
 

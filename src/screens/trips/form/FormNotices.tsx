@@ -9,26 +9,24 @@ import { selectIsOnline, selectIsSignedIn } from '../../../store/session/session
 import type { GenerationFailure } from './useTripGeneration';
 
 /** Says what generating a trip lacks: a connection, an account or both. */
-export function RequirementNotices() {
+export function RequirementNotice() {
   const { t } = useTranslation('trips');
   const navigation = useNavigation();
   const isOnline = useAppSelector(selectIsOnline);
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const signInAction = { label: t('form.signIn'), onPress: () => navigation.navigate('SignIn') };
+  if (!isOnline) {
+    const title = t(isSignedIn ? 'form.offlineTitle' : 'form.offlineSignedOutTitle');
+    return <Notice icon="cloud-offline" title={title} message={t('form.offline')} />;
+  }
+  if (isSignedIn) return null;
   return (
-    <>
-      {!isOnline && (
-        <Notice icon="cloud-offline" title={t('form.offlineTitle')} message={t('form.offline')} />
-      )}
-      {!isSignedIn && (
-        <Notice
-          icon="person-circle"
-          title={t('form.signedOutTitle')}
-          message={t('form.signedOut')}
-          action={isOnline ? signInAction : undefined}
-        />
-      )}
-    </>
+    <Notice
+      icon="person-circle"
+      title={t('form.signedOutTitle')}
+      message={t('form.signedOut')}
+      action={signInAction}
+    />
   );
 }
 

@@ -17,7 +17,7 @@ import { useAppSelector } from '../../../store/hooks';
 import { selectCanReachServer } from '../../../store/session/sessionSelectors';
 import { spacing } from '../../../styles/tokens';
 import { useToday } from '../useToday';
-import { FailureNotice, RequirementNotices } from './FormNotices';
+import { FailureNotice, RequirementNotice } from './FormNotices';
 import { PlanningProgress } from './PlanningProgress';
 import { TownField } from './TownField';
 import { useTripGeneration } from './useTripGeneration';
@@ -99,7 +99,7 @@ export function TripForm({ initialRequest, placeName, onCreate }: TripFormProps)
           }}
         />
       )}
-      <RequirementNotices />
+      <RequirementNotice />
       {placeName ? (
         <Notice
           tone="accent"

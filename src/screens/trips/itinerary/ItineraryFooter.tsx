@@ -55,6 +55,6 @@ export function ItineraryFooter({ trip, editor, onSave }: ItineraryFooterProps) 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  secondary: { flexShrink: 1 },
-  main: { flexGrow: 1, flexShrink: 1 },
+  secondary: { flexGrow: 1, flexShrink: 1 },
+  main: { flexGrow: 3, flexShrink: 1 },
 });

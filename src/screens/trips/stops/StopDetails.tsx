@@ -31,7 +31,7 @@ export function StopDetails({ day, stop }: { day: TripDay; stop: Stop }) {
   const { formatHours, formatLocalTime } = useTripText();
   const { venue, place } = useStopVenue(stop);
   const details =
-    venue && joinDetails(venue.city, formatHours(venue), formatLocalTime(day, stop, venue));
+    venue && joinDetails(formatLocalTime(day, stop, venue), formatHours(venue), venue.city);
   return (
     <View>
       <View style={styles.marks}>

@@ -7,13 +7,15 @@ import { SearchField } from '../../../components/search/SearchField';
 import { SuggestionList } from '../../../components/search/SuggestionList';
 import { useSuggestions } from '../../../components/search/useSuggestions';
 import { useAdapters } from '../../../contexts/AdaptersContext';
+import type { Category } from '../../../domain/model/place';
 import type { Stop, Trip, TripDay } from '../../../domain/model/trip';
+import { suggestStopKind } from '../../../domain/trips/editing/editTrip';
 import { getSearchCenter } from '../../../domain/trips/editing/findAlternatives';
-import { createPlaceTarget, createPlaceVenue, type StopTarget } from '../../../domain/trips/stops';
+import { createPlaceTarget, createPlaceVenue, isEmptySlot, type StopTarget } from '../../../domain/trips/stops';
 import { spacing } from '../../../styles/tokens';
 import type { TripEditor } from '../useTripEditor';
 import { AlternativeLists } from './AlternativeLists';
-import { KindChips } from './KindChips';
+import { KindControl } from './KindControl';
 
 interface StopPickerProps {
   trip: Trip;
@@ -29,7 +31,7 @@ export function StopPickerSheet({ isVisible, ...props }: StopPickerProps & { isV
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={t(props.stop?.venue ? 'picker.swap' : 'picker.add')}
+      title={t(props.stop && !isEmptySlot(props.stop) ? 'picker.swap' : 'picker.add')}
       isScrollable={false}
       onClose={props.onClose}
     >
@@ -42,17 +44,20 @@ function StopPicker({ trip, day, stop, editor, onClose }: StopPickerProps) {
   const { t } = useTranslation('trips');
   const { haptics, createId } = useAdapters();
   const [text, setText] = useState('');
-  const [kind, setKind] = useState(stop?.kind ?? 'sight');
+  const [chosenKind, setChosenKind] = useState(stop?.kind);
+  const kind = chosenKind ?? 'sight';
+  const isSearching = text.trim() !== '';
   const selection = { trip, day, kind, stop };
   const suggestions = useSuggestions(text, getSearchCenter(selection));
 
-  function selectTarget(target: StopTarget) {
+  function selectTarget(target: StopTarget, category?: Category) {
+    const stopKind = chosenKind ?? (category ? suggestStopKind(category, day) : kind);
     haptics.play('decision');
     onClose();
     editor.applyEdit(
       stop
         ? { type: 'replaceStop', stopId: stop.id, target }
-        : { type: 'addStop', dayIndex: day.index, stopId: createId(), kind, target },
+        : { type: 'addStop', dayIndex: day.index, stopId: createId(), kind: stopKind, target },
     );
   }
 
@@ -65,15 +70,15 @@ function StopPicker({ trip, day, stop, editor, onClose }: StopPickerProps) {
         style={styles.searchField}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {!stop && <KindChips value={kind} onChange={setKind} />}
-        {text.trim() === '' ? (
+        {!stop && !isSearching && <KindControl value={kind} onChange={setChosenKind} />}
+        {!isSearching ? (
           <AlternativeLists key={kind} selection={selection} onSelect={selectTarget} />
         ) : (
           <SuggestionList
             suggestions={suggestions}
-            onSelectPlace={(place) => selectTarget(createPlaceTarget(place))}
+            onSelectPlace={(place) => selectTarget(createPlaceTarget(place), place.category)}
             onSelectResult={(result) =>
-              selectTarget({ placeId: null, venue: createPlaceVenue(result) })
+              selectTarget({ placeId: null, venue: createPlaceVenue(result) }, result.category)
             }
           />
         )}

@@ -17,7 +17,7 @@ import { saveVenueToAtlas } from '../../../store/trips/tripThunks';
 import { spacing } from '../../../styles/tokens';
 import type { TripEditor } from '../useTripEditor';
 import { useTripText } from '../useTripText';
-import { KindChips } from './KindChips';
+import { KindControl } from './KindControl';
 import { StopDetails } from './StopDetails';
 import { useStopVenue } from './useStopVenue';
 
@@ -104,9 +104,9 @@ function StopEditor({ trip, day, stop, editor, onClose }: StopSheetProps) {
 
   return (
     <>
-      <KindChips
+      <KindControl
         value={stop.kind}
-        onChange={(kind) => editor.applyEdit({ type: 'setStopKind', stopId, kind })}
+        onChange={(kind) => kind !== stop.kind && editor.applyEdit({ type: 'setStopKind', stopId, kind })}
       />
       <View style={styles.stay}>
         <Text variant="bodyStrong" style={styles.stayLabel}>
