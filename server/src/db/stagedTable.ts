@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type Column } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Transaction } from './client.js';
 import type { towns, venues } from './schema/placeData.js';
@@ -37,11 +37,10 @@ async function insertBatch(
   table: PlaceTable,
   rows: object[],
 ): Promise<void> {
-  const fields = Object.entries(getTableColumns(table)).map(
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const columnNames = columns.map(([key]) => sql.identifier(toSnakeCase(key)));
+  const fields = columns.map(
     ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
-  );
-  const columnNames = Object.keys(getTableColumns(table)).map((key) =>
-    sql.identifier(toSnakeCase(key)),
   );
   await transaction.execute(sql`
     insert into ${STAGED_ROWS} ${columnNames}

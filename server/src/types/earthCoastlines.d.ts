@@ -1,5 +1,5 @@
 declare module '@geo-maps/earth-coastlines-1km' {
-  import type { GeometryCollection, MultiPolygon } from 'geojson';
-
-  export default function loadCoastlines(): GeometryCollection<MultiPolygon>;
+  export default function loadCoastlines(): {
+    geometries: { type: 'MultiPolygon'; coordinates: number[][][][] }[];
+  };
 }

@@ -48,6 +48,8 @@ await loadTestVenues(db, [
   createVenue({ name: 'Musée du Louvre', category: 'Museum', alternateNames: ['ルーヴル美術館'] }),
   createVenue({ name: 'Central' }),
   createVenue({ name: 'Central', ...MUNICH }),
+  createVenue({ name: 'Roma', address: 'Rue de Munich', notability: 0.5 }),
+  createVenue({ name: 'Roma', ...MUNICH }),
   createVenue({ name: 'Twin Arches' }),
   createVenue({ name: 'Twin Arches', ...moveNorth(PARIS, 0.02) }),
 ]);
@@ -110,6 +112,10 @@ test.each(['central, munich', 'central, mun', 'central, münchen', 'central deut
     expect(await search(query)).toMatchObject([{ name: 'Central', city: 'Munich' }]);
   },
 );
+
+test('ranks a venue in the named city above one in a street of that name', async () => {
+  expect(await search('roma, munich')).toMatchObject([{ city: 'Munich' }, { city: 'Paris' }]);
+});
 
 test('ranks a large city above a smaller town and a venue of its name', async () => {
   expect(await search('paris')).toMatchObject([

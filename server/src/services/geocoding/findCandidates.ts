@@ -24,6 +24,7 @@ type CandidateQueries = Partial<Record<PlaceKind, string[]>>;
 
 const ROWS_PER_QUERY = 25;
 const MAX_SHORT_QUERY_LENGTH = 2;
+const SHORT_QUERY_LEVEL_COUNT = 2;
 const TABLES = { town: towns, venue: venues };
 
 export function joinAlternatives(operands: readonly string[]): string {
@@ -83,9 +84,18 @@ interface CandidateSearch {
   bias?: Coordinates;
 }
 
+function isShortQuery(tokens: readonly QueryToken[]): boolean {
+  return tokens.every(({ word }) => word.length <= MAX_SHORT_QUERY_LENGTH);
+}
+
 /** Conditions for the rows that rank well without being notable: an exact name, or a near position. */
 function createNarrowConditions({ tokens, bias }: CandidateSearch, kind: PlaceKind): string[] {
-  const areaQueries = bias ? CELL_LEVELS[kind].map((level) => createAreaQuery([bias], level)) : [];
+  // For a short query, the coarsest venue cells hold thousands of matches, none of them relevant.
+  const levels = CELL_LEVELS[kind].slice(
+    0,
+    isShortQuery(tokens) ? SHORT_QUERY_LEVEL_COUNT : undefined,
+  );
+  const areaQueries = bias ? levels.map((level) => createAreaQuery([bias], level)) : [];
   return [createWholeNameQuery(tokens), ...areaQueries];
 }
 
@@ -108,7 +118,7 @@ export async function findCandidates(db: Database, search: CandidateSearch): Pro
     createNarrowConditions(search, kind).map((condition) => `${query}&${condition}`);
 
   // Two letters can match a fifth of all rows, so such a query tries the major places first.
-  if (tokens.every(({ word }) => word.length <= MAX_SHORT_QUERY_LENGTH)) {
+  if (isShortQuery(tokens)) {
     const queries = createQueries(kinds, (kind) => [
       `${query}&${MAJOR_PLACE_LEXEME}`,
       ...createNarrowQueries(kind),
