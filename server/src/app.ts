@@ -30,7 +30,11 @@ export function createApp(dependencies: Dependencies) {
     context.json({ error: { code: 'not_found', message: 'No such route' } }, 404),
   );
   app.use(createRequestLogMiddleware(dependencies.logger));
-  app.use(bodyLimit({ maxSize: MAX_BODY_MEGABYTES * 1024 * 1024, onError: rejectLargeBody }));
+  app.on(
+    ['POST', 'PUT', 'PATCH'],
+    '*',
+    bodyLimit({ maxSize: MAX_BODY_MEGABYTES * 1024 * 1024, onError: rejectLargeBody }),
+  );
 
   app.route('/', createHealthRoutes(dependencies));
   app.route('/', createGeocodingRoutes(dependencies));

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database, QueryExecutor } from '../../db/client.js';
+import { memoizeByKey } from '../../db/preparedQueries.js';
 import { sessions } from '../../db/schema/accounts.js';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -29,12 +30,17 @@ export async function createSession(db: QueryExecutor, userId: string): Promise<
   return token;
 }
 
-/** Returns the unexpired session of `token`, and extends its lifetime at most once a day. */
-export async function findSession(db: Database, token: string): Promise<Session | undefined> {
-  const [session] = await db
+const prepareSession = memoizeByKey((db: Database) =>
+  db
     .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, hashToken(token)));
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session'),
+);
+
+/** Returns the unexpired session of `token`, and extends its lifetime at most once a day. */
+export async function findSession(db: Database, token: string): Promise<Session | undefined> {
+  const [session] = await prepareSession(db).execute({ tokenHash: hashToken(token) });
   if (!session || session.expiresAt.getTime() <= Date.now()) return undefined;
 
   const expiresAt = calculateExpiry();

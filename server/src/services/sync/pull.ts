@@ -5,6 +5,7 @@ import {
   type PageCapacity,
   type RevisionRange,
 } from '../../db/recordQueries.js';
+import { records } from '../../db/schema/sync.js';
 import { createUnauthorizedError } from '../../http/errors.js';
 import type { Change, PullQuery, PullResponse } from '../../schemas/sync.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
@@ -60,6 +61,7 @@ export async function pullChanges(
     ownerId: userId,
     afterRevision: cursor?.revision ?? 0,
     throughRevision: latest.revision,
+    types: records.type.enumValues,
   };
   const ownPage = await readPage(db, ownRange, PAGE_CAPACITY);
 

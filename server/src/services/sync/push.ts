@@ -1,4 +1,4 @@
-import type { Transaction } from '../../db/client.js';
+import { runInTransaction, type Connection } from '../../db/preparedQueries.js';
 import {
   deleteVersions,
   findDependents,
@@ -21,32 +21,32 @@ import {
 import { validateChanges } from './validateChanges.js';
 
 async function loadAffectedVersions(
-  transaction: Transaction,
+  connection: Connection,
   ownerId: string,
   pushed: RecordVersion[],
 ) {
   const retractedIds = pushed.filter(({ retracted }) => retracted).map(({ id }) => id);
   const dependents =
-    retractedIds.length > 0 ? await findDependents(transaction, ownerId, retractedIds) : [];
+    retractedIds.length > 0 ? await findDependents(connection, ownerId, retractedIds) : [];
   const ids = new Set(pushed.flatMap(({ id, placeIds }) => [id, ...placeIds]));
-  const versions = [...dependents, ...(await findVersions(transaction, ownerId, [...ids]))];
+  const versions = [...dependents, ...(await findVersions(connection, ownerId, [...ids]))];
   return [...new Map(versions.map((version) => [getRecordKey(version), version])).values()];
 }
 
 async function storeVersions(
-  transaction: Transaction,
+  connection: Connection,
   ownerId: string,
   pushed: RecordVersion[],
   cursorText: string | undefined,
 ) {
-  const owner = await lockOwner(transaction, ownerId);
+  const owner = await lockOwner(connection, ownerId);
   if (!owner) throw createUnauthorizedError();
   const cursor = cursorText ? decodeCursor(cursorText, owner) : undefined;
 
-  const result = mergeVersions(pushed, await loadAffectedVersions(transaction, ownerId, pushed));
+  const result = mergeVersions(pushed, await loadAffectedVersions(connection, ownerId, pushed));
   const { written, erased } = result;
-  if (erased.length > 0) await deleteVersions(transaction, ownerId, erased);
-  if (written.length > 0) await upsertVersions(transaction, ownerId, owner.revision, written);
+  if (erased.length > 0) await deleteVersions(connection, ownerId, erased);
+  if (written.length > 0) await upsertVersions(connection, ownerId, owner.revision, written);
 
   const advancedCursor =
     cursor?.revision === owner.revision
@@ -63,8 +63,8 @@ export async function pushChanges(
 ): Promise<PushResponse> {
   const { changes, rejected } = validateChanges(request.changes, new Date());
   const pushed = changes.map(convertToVersion);
-  const result = await db.transaction((transaction) =>
-    storeVersions(transaction, ownerId, pushed, request.cursor),
+  const result = await runInTransaction(db, (connection) =>
+    storeVersions(connection, ownerId, pushed, request.cursor),
   );
   emitRecordEvents(sockets, ownerId, result.partnerId, result.written);
   return {
