@@ -36,7 +36,7 @@ export default defineConfig({
   // Outside CI, a Metro or API server that already listens on its port is reused.
   webServer: [
     {
-      command: `npm run preview:export && expo serve dev --port ${previewPort}`,
+      command: `npm run preview:export && expo serve dev/dist --port ${previewPort}`,
       port: Number(previewPort),
       reuseExistingServer: !isCi,
       timeout: SERVER_START_TIMEOUT_MS,
