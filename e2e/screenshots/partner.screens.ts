@@ -1,0 +1,49 @@
+import { createPlace } from '../../src/testing/factories';
+import { openPartnerLocations, pressButton } from '../support/accounts';
+import { defineScreens } from '../support/catalog';
+import { createRankedRecords } from '../support/seeds';
+
+// These match two of the places that the development server gives the partner.
+const wishlistPlace = createPlace({
+  id: '00000000-0000-4000-a000-000000000001',
+  name: 'Dumbarton Oaks',
+  category: 'Park',
+  lat: 38.9146,
+  lon: -77.0634,
+});
+const rankedPlace = createPlace({
+  id: '00000000-0000-4000-a000-000000000002',
+  name: 'Le Diplomate',
+  lat: 38.9114,
+  lon: -77.0316,
+});
+
+defineScreens(
+  'partner',
+  { scenario: 'demo', places: [wishlistPlace], records: createRankedRecords([rankedPlace]) },
+  async ({ page, device, capture }) => {
+    await openPartnerLocations(page);
+    await page.getByRole('button', { name: 'Show', exact: true }).waitFor();
+    await capture('partner-list');
+
+    await pressButton(page, /^Le Diplomate Washington/);
+    await capture('partner-details-ranked');
+    await pressButton(page, 'Back');
+
+    await page.getByRole('radio', { name: 'Wishlist' }).click();
+    await device.setOnline(false);
+    await capture('partner-wishlist-offline');
+    await pressButton(page, /^Dumbarton Oaks Washington/);
+    await capture('partner-details-both');
+    await pressButton(page, 'Back');
+
+    await device.updateSettings({ textScale: 2 });
+    await capture('partner-large-text');
+    await device.updateSettings({ textScale: 1 });
+    await page.getByRole('searchbox', { name: 'Search shared places' }).fill('no such place');
+    await capture('partner-no-match');
+
+    await pressButton(page, 'Back');
+    await capture('settings-linked-offline');
+  },
+);
