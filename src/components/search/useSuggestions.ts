@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import type { Place } from '../../domain/model/place';
 import { mergeWorldResults, type WorldResult } from '../../domain/search/worldResults';
+import { normalizeText } from '../../domain/text/normalizeText';
 import { preloadTownSearch, searchTowns } from '../../domain/towns/searchTowns';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -27,9 +28,18 @@ export function useSuggestions(text: string, near: Coordinates | null = null): S
   useEffect(() => preloadTownSearch(), []);
   const ownPlaces = useAppSelector((state) => selectMatchingPlaces(state, text));
   const partnerPlaces = useAppSelector((state) => selectMatchingPartnerPlaces(state, text));
-  const towns = useMemo(() => searchTowns(text, { limit: TOWN_LIMIT, near }), [text, near]);
   const { status, response } = useOnlineSearch(text, near);
-  const worldResults = mergeWorldResults(towns, response?.results ?? [], ownPlaces);
+  const onlineResults = response?.results ?? [];
+  // A word that names other results is no typo: "cafe" must not suggest Cape Town.
+  const query = normalizeText(text);
+  const isTypoTolerant = ![...ownPlaces, ...onlineResults].some(({ name }) =>
+    normalizeText(name).includes(query),
+  );
+  const towns = useMemo(
+    () => searchTowns(text, { limit: TOWN_LIMIT, near, isTypoTolerant }),
+    [text, near, isTypoTolerant],
+  );
+  const worldResults = mergeWorldResults(towns, onlineResults, ownPlaces);
   const hasVenues = worldResults.some(({ kind }) => kind === 'venue');
   return {
     ownPlaces,

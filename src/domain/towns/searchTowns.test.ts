@@ -30,6 +30,10 @@ describe('searchTowns', () => {
     expect(searchTowns('valencia', { near: { lat: 39, lon: -1 } })[0].countryCode).toBe('ES');
   });
 
+  it('corrects no typo when asked not to', () => {
+    expect(searchTowns('lisbno', { isTypoTolerant: false })).toEqual([]);
+  });
+
   it('returns at most the limit', () => {
     expect(searchTowns('san', { limit: 3 })).toHaveLength(3);
   });

@@ -18,6 +18,8 @@ interface TownSearchOptions {
   limit?: number;
   /** Towns around this point rank higher. */
   near?: Coordinates | null;
+  /** Defaults to true. */
+  isTypoTolerant?: boolean;
 }
 
 interface TownMatch {
@@ -74,12 +76,12 @@ function matchTypo(query: string): TownMatch[] {
   return listTypoVariants(query).flatMap((variant) => matchPrefix(primary, variant, 1));
 }
 
-function matchQuery(query: string): TownMatch[] {
-  for (const match of [matchName, matchQualifiedName, matchTypo]) {
+function matchQuery(query: string, isTypoTolerant: boolean): TownMatch[] {
+  for (const match of [matchName, matchQualifiedName]) {
     const matches = match(query);
     if (matches.length > 0) return matches;
   }
-  return [];
+  return isTypoTolerant ? matchTypo(query) : [];
 }
 
 /** Loads the town tables ahead of the first search. */
@@ -90,10 +92,10 @@ export function preloadTownSearch(): void {
 
 /** Searches the bundled towns by name prefix, alternate name or one typo. Best match first. */
 export function searchTowns(text: string, options: TownSearchOptions = {}): Town[] {
-  const { limit = DEFAULT_LIMIT, near } = options;
+  const { limit = DEFAULT_LIMIT, near, isTypoTolerant = true } = options;
   const query = normalizeText(text);
   if (query.length < MIN_QUERY_LENGTH) return [];
-  const rankedTowns = matchQuery(query)
+  const rankedTowns = matchQuery(query, isTypoTolerant)
     .map(({ town, weight }) => {
       const isNearby = near && getDistanceKm(near, town) < NEARBY_DISTANCE_KM;
       return { town, score: town.population * weight * (isNearby ? NEARBY_WEIGHT : 1) };
