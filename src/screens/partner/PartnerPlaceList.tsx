@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { Chip, ChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -27,6 +27,7 @@ export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
   const { t } = useTranslation('partner');
   const [filterName, setFilterName] = useState<FilterName>('all');
   const [searchText, setSearchText] = useState('');
+  const chipRowRef = useRef<ScrollView>(null);
   const query = useDeferredValue(searchText.trim());
   const sharedWishlist = useAppSelector(selectSharedWishlist);
   const allPlaces = useAppSelector(selectNewestPartnerPlaces);
@@ -36,7 +37,13 @@ export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
     [candidates, filterName, query],
   );
 
+  function showSharedWishlist() {
+    setFilterName('both');
+    chipRowRef.current?.scrollToEnd();
+  }
+
   function clearFilters() {
+    chipRowRef.current?.scrollTo({ x: 0 });
     setFilterName('all');
     setSearchText('');
   }
@@ -48,7 +55,7 @@ export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
       icon="heart"
       title={t('bothWishlists')}
       message={t('list.bothCount', { count: sharedWishlist.length })}
-      action={{ label: t('list.show'), onPress: () => setFilterName('both') }}
+      action={{ label: t('list.show'), onPress: showSharedWishlist }}
       style={styles.prompt}
     />
   );
@@ -71,7 +78,7 @@ export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
       <View style={styles.search}>
         <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
       </View>
-      <ChipRow role="radiogroup" label={t('list.filterLabel')}>
+      <ChipRow ref={chipRowRef} role="radiogroup" label={t('list.filterLabel')}>
         {FILTER_NAMES.map((name) => (
           <Chip
             key={name}

@@ -5,7 +5,7 @@ import type { Place } from '../../domain/model/place';
 import { filterPlaces, type PlaceFilter } from '../../domain/places/placeFilter';
 import { normalizeText } from '../../domain/text/normalizeText';
 
-export const FILTER_NAMES = ['all', 'wishlist', 'bucketList', 'both', 'visited'] as const;
+export const FILTER_NAMES = ['all', 'wishlist', 'bucketList', 'visited', 'both'] as const;
 export type FilterName = (typeof FILTER_NAMES)[number];
 
 /** `both` has no condition, because it selects another list: the shared wishlist. */

@@ -36,7 +36,7 @@ export function AccountSection() {
   const editButton = status === 'signedIn' && (
     <IconButton
       icon="create-outline"
-      variant="tonal"
+      color="primary"
       label={t('account.editName')}
       onPress={() => setOpenSheet('displayName')}
     />

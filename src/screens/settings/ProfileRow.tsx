@@ -18,7 +18,7 @@ export function ProfileRow({ account, action }: { account: Account; action?: Rea
           {account.email}
         </Text>
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -32,4 +32,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  action: { marginHorizontal: -spacing.sm },
 });
