@@ -4,8 +4,8 @@ import path from 'node:path';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/pinfolio';
 
-export const previewPort = process.env.E2E_PREVIEW_PORT ?? '8181';
-export const apiPort = process.env.E2E_API_PORT ?? '3181';
+export const previewPort: string = process.env.E2E_PREVIEW_PORT ?? '8181';
+export const apiPort: string = process.env.E2E_API_PORT ?? '3181';
 export const previewUrl = `http://localhost:${previewPort}`;
 export const apiBaseUrl = `http://127.0.0.1:${apiPort}`;
 

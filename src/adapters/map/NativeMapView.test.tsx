@@ -19,7 +19,10 @@ jest.mock('react-native-maps', () => {
 });
 
 const FRANCE = { lat: 46.6, lon: 2.4, latDelta: 12, lonDelta: 9 };
-const PRESS_EVENT = { nativeEvent: { coordinate: { latitude: 48.85, longitude: 2.35 } } };
+const PRESS_EVENT = {
+  timeStamp: 1300,
+  nativeEvent: { coordinate: { latitude: 48.85, longitude: 2.35 } },
+};
 
 function renderMap(props = {}) {
   const services = createFakeServices();
@@ -46,10 +49,9 @@ test('a press on the map reports its coordinates', () => {
 });
 
 test('a press on a marker is not also a press on the map', () => {
-  jest.useFakeTimers();
   const onPress = jest.fn();
   const { map } = renderMap({ onPress });
-  fireEvent(map, 'markerPress');
+  fireEvent(map, 'markerPress', { timeStamp: 1000 });
   fireEvent(map, 'press', PRESS_EVENT);
   expect(onPress).not.toHaveBeenCalled();
 });

@@ -54,8 +54,8 @@ export function NativeMapView({ ref, isDark, isInteractive = true, ...props }: M
     reportRegion(region);
   }
 
-  function handlePress({ nativeEvent }: MapPressEvent) {
-    if (performance.now() - lastMarkerPressTime.current < MARKER_PRESS_WINDOW_MS) return;
+  function handlePress({ nativeEvent, timeStamp }: MapPressEvent) {
+    if (timeStamp - lastMarkerPressTime.current < MARKER_PRESS_WINDOW_MS) return;
     props.onPress?.(toCoordinates(nativeEvent.coordinate));
   }
 
@@ -84,7 +84,7 @@ export function NativeMapView({ ref, isDark, isInteractive = true, ...props }: M
         pitchEnabled={false}
         onMapReady={handleMapReady}
         onRegionChangeComplete={(nativeRegion) => reportRegion(toMapRegion(nativeRegion))}
-        onMarkerPress={() => (lastMarkerPressTime.current = performance.now())}
+        onMarkerPress={({ timeStamp }) => (lastMarkerPressTime.current = timeStamp)}
         onPress={handlePress}
         onLongPress={({ nativeEvent }) =>
           props.onLongPress?.(toCoordinates(nativeEvent.coordinate))
