@@ -1,4 +1,6 @@
 import { useBackgroundSync } from '../hooks/useBackgroundSync';
+import { useIncomingShares } from '../hooks/useIncomingShares';
+import { useLinkExpansion } from '../hooks/useLinkExpansion';
 import { useQueueGeocoding } from '../hooks/useQueueGeocoding';
 import { useSearchIndexing } from '../hooks/useSearchIndexing';
 
@@ -7,5 +9,7 @@ export function AppEffects() {
   useBackgroundSync();
   useSearchIndexing();
   useQueueGeocoding();
+  useLinkExpansion();
+  useIncomingShares();
   return null;
 }

@@ -3,6 +3,7 @@ import { persistReducer, type Storage } from 'redux-persist';
 
 import { atlasReducer, partnerAtlasReducer } from './atlas/atlasReducer';
 import { importQueueReducer } from './importQueue/importQueueReducer';
+import { deferredLinksSlice } from './links/deferredLinksSlice';
 import { mapSlice } from './map/mapSlice';
 import { previousNotesSlice } from './places/previousNotesSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
@@ -14,6 +15,7 @@ export function createRootReducer(preferenceStorage: Storage) {
     partner: partnerAtlasReducer,
     previousNotes: previousNotesSlice.reducer,
     importQueue: importQueueReducer,
+    deferredLinkIds: deferredLinksSlice.reducer,
     session: sessionSlice.reducer,
     map: persistReducer({ key: 'map', storage: preferenceStorage, timeout: 0 }, mapSlice.reducer),
     preferences: persistReducer(
