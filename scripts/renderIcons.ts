@@ -1,9 +1,8 @@
 // Renders the PNG files in assets/ from the SVG layers in assets/source/.
+// The optional argument is the path of a Chromium to use instead of Playwright's own.
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
-
-import { findChromium } from '../e2e/support/environment';
 
 interface IconDefinition {
   size: number;
@@ -32,7 +31,7 @@ function createMarkup({ layers, scale = 1, isRound = false }: IconDefinition): s
 }
 
 async function renderIcons() {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({ executablePath: process.argv[2] });
   const page = await browser.newPage();
   for (const [name, icon] of Object.entries(ICONS)) {
     await page.setViewportSize({ width: icon.size, height: icon.size });
