@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
 import { createPlace } from '../src/testing/factories';
+import { pressButton } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/seeds';
-import { chooseStrasbourgToValencia, chooseTown, getStops, pressButton } from './support/trips';
+import { chooseStrasbourgToValencia, chooseTown, getStops, openAddToTrip } from './support/trips';
 
 async function openForm(device, options = {}) {
   await device.launch({ accountEmail: createEmail(), ...options });
@@ -184,6 +185,28 @@ test.describe('without an account', () => {
       expect(content).toContain('Sight: Old Mill');
       expect(content).not.toContain('Secret');
     }
+  });
+
+  test('Add to trip starts a trip with one place, then adds another to a chosen day', async ({
+    page,
+    device,
+  }) => {
+    await device.launch({ places });
+    await openAddToTrip(page, 'Old Mill');
+    await pressButton(page, 'Start a new trip');
+    await chooseTown(page, 'From', 'Washington', /^Washington/);
+    await pressButton(page, 'Build it myself');
+    await expect(getStops(page)).toHaveText([/Old Mill/]);
+    await pressButton(page, 'Save trip');
+    await device.restart();
+
+    await openAddToTrip(page, 'Secret Garden');
+    await pressButton(page, /Around Washington/);
+    await pressButton(page, /^Day 2/);
+
+    await expect(page.getByText('Added to day 2')).toBeVisible();
+    await pressButton(page, 'Add to trip');
+    await expect(page.getByText('Already in this trip')).toBeVisible();
   });
 
   test('Undo brings back a deleted trip', async ({ page, device }) => {

@@ -1,10 +1,16 @@
+import { createPlace } from '../../src/testing/factories';
+import { pressButton } from '../support/accounts';
 import { defineScreens } from '../support/catalog';
 import { createEmail } from '../support/seeds';
-import { chooseStrasbourgToValencia, chooseTown, getStops, pressButton } from '../support/trips';
+import { chooseStrasbourgToValencia, chooseTown, getStops, openAddToTrip } from '../support/trips';
 
 defineScreens(
   'trip planner',
-  { scenario: 'empty', accountEmail: createEmail() },
+  {
+    scenario: 'empty',
+    accountEmail: createEmail(),
+    places: [createPlace({ name: 'Pont du Gard', category: 'Historic', lat: 43.947, lon: 4.535 })],
+  },
   async ({ page, device, capture }) => {
     await device.openTab('Trips');
     await capture('trips-empty');
@@ -28,6 +34,8 @@ defineScreens(
     await pressButton(page, 'Plan my trip');
     await getStops(page).first().waitFor();
     await capture('trip-itinerary');
+    await page.getByText('Venues checked against').scrollIntoViewIfNeeded();
+    await capture('trip-timeline');
 
     await page.getByRole('button', { name: /^Swap/ }).first().click();
     await page.getByRole('button', { name: /away/ }).first().waitFor();
@@ -49,6 +57,10 @@ defineScreens(
 
     await pressButton(page, 'Back');
     await capture('trips-list');
+
+    await openAddToTrip(page, 'Pont du Gard');
+    await pressButton(page, /Strasbourg to Valencia/);
+    await capture('add-to-trip');
   },
 );
 

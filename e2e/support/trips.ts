@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
+import { pressButton } from './accounts';
 
 /** `result` matches the town's row, which also names its country. */
 export async function chooseTown(page: Page, field: 'From' | 'To', query: string, result: RegExp) {
@@ -20,4 +18,13 @@ export async function chooseStrasbourgToValencia(page: Page) {
 /** The rows of the selected day. */
 export function getStops(page: Page) {
   return page.getByRole('button', { name: /^\d+:\d\d/ });
+}
+
+/** Opens Add to trip for a saved place, from the map. */
+export async function openAddToTrip(page: Page, placeName: string) {
+  await page.getByRole('tab', { name: 'Map' }).click();
+  await page.getByRole('searchbox').fill(placeName);
+  await page.getByRole('group').getByRole('button', { name: placeName }).first().click();
+  await pressButton(page, 'Details');
+  await pressButton(page, 'Add to trip');
 }

@@ -99,7 +99,8 @@ export function createFormatters(locale: string, distanceUnit: DistanceUnit) {
   return {
     formatDate,
     /** Formats a wall-clock time, HH:mm, with the locale's 12- or 24-hour clock. */
-    formatClockTime: (time: string) => formatDate(`2000-01-01T${time}Z`, hour12 ? 'time' : 'paddedTime', 'UTC'),
+    formatClockTime: (time: string) =>
+      formatDate(`2000-01-01T${time}Z`, hour12 ? 'time' : 'paddedTime', 'UTC'),
     formatDistance,
     formatDuration,
     formatNumber: (value: number) => numberFormat.format(value),

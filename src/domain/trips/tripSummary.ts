@@ -24,6 +24,7 @@ export function findNearestDay(trip: Trip, position: Coordinates): TripDay | und
   const getDayDistanceKm = (day: TripDay) =>
     Math.min(
       ...[
+        day.start,
         day.end,
         ...Object.values(day.route?.slotPositions ?? {}),
         ...day.stops.map((stop) => stop.venue),

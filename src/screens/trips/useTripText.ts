@@ -64,7 +64,9 @@ export function useTripText() {
   function formatLocalTime(day: TripDay, stop: Stop, venue: StopVenue): string | null {
     const arrival = getArrivalInstant(day, stop);
     const time = formatDate(arrival, 'time', getTimeZone(venue));
-    return time === formatDate(arrival, 'time', day.timezone) ? null : t('stop.localTime', { time });
+    return time === formatDate(arrival, 'time', day.timezone)
+      ? null
+      : t('stop.localTime', { time });
   }
 
   /** Returns null for a venue that is not verified. */

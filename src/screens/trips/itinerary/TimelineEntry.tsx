@@ -45,7 +45,15 @@ function Connector() {
   return (
     <View aria-hidden style={useStyles().fill}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Line x1="50%" x2="50%" y1={2} y2="100%" stroke={colors.accent} strokeWidth={2} strokeDasharray={[2, 3]} />
+        <Line
+          x1="50%"
+          x2="50%"
+          y1={2}
+          y2="100%"
+          stroke={colors.accent}
+          strokeWidth={2}
+          strokeDasharray={[2, 3]}
+        />
       </Svg>
     </View>
   );

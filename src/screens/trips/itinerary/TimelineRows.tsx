@@ -64,7 +64,12 @@ export function ArrivalRow({ day }: { day: TripDay }) {
   const { t } = useTranslation('trips');
   if (!day.end || !day.finalDrive) return null;
   return (
-    <TimelineEntry time={getEndTime(day)} drive={day.finalDrive} tile={<PlainTile icon="flag" />} isLast>
+    <TimelineEntry
+      time={getEndTime(day)}
+      drive={day.finalDrive}
+      tile={<PlainTile icon="flag" />}
+      isLast
+    >
       <Text variant="bodyStrong">{t('itinerary.arriveIn', { town: day.end.name })}</Text>
     </TimelineEntry>
   );

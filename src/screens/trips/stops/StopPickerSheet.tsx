@@ -11,7 +11,12 @@ import type { Category } from '../../../domain/model/place';
 import type { Stop, Trip, TripDay } from '../../../domain/model/trip';
 import { suggestStopKind } from '../../../domain/trips/editing/editTrip';
 import { getSearchCenter } from '../../../domain/trips/editing/findAlternatives';
-import { createPlaceTarget, createPlaceVenue, isEmptySlot, type StopTarget } from '../../../domain/trips/stops';
+import {
+  createPlaceTarget,
+  createPlaceVenue,
+  isEmptySlot,
+  type StopTarget,
+} from '../../../domain/trips/stops';
 import { spacing } from '../../../styles/tokens';
 import type { TripEditor } from '../useTripEditor';
 import { AlternativeLists } from './AlternativeLists';

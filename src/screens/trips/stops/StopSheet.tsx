@@ -106,7 +106,9 @@ function StopEditor({ trip, day, stop, editor, onClose }: StopSheetProps) {
     <>
       <KindControl
         value={stop.kind}
-        onChange={(kind) => kind !== stop.kind && editor.applyEdit({ type: 'setStopKind', stopId, kind })}
+        onChange={(kind) =>
+          kind !== stop.kind && editor.applyEdit({ type: 'setStopKind', stopId, kind })
+        }
       />
       <View style={styles.stay}>
         <Text variant="bodyStrong" style={styles.stayLabel}>
