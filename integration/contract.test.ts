@@ -167,7 +167,7 @@ describe.each(SERVERS)('the %s server', (_name, createServer) => {
     await push(owner, place);
     const { cursor } = await pullChanges(partner.api, {});
     expect(
-      (await pullChanges(partner.api, { since: cursor, restartPartner: true })).partnerChanges,
+      (await pullChanges(partner.api, { since: cursor, restartPartner: 'true' })).partnerChanges,
     ).toEqual([place]);
   });
 

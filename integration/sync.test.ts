@@ -117,7 +117,7 @@ it.each([
 it('never mentions a place that was private from the start', async () => {
   const phone = await createSignedInDevice(server);
   const { id: placeId } = addPlace(phone, { isPrivate: true });
-  phone.dispatch(logVisit({ placeId, date: '2027-01-01', note: '', reviewed: false }));
+  phone.dispatch(logVisit({ placeId, date: '2027-01-01', note: '' }));
   phone.dispatch(deletePlaces([placeId]));
   await phone.sync();
   expect(await listServerChanges(phone)).toEqual([]);
@@ -143,9 +143,7 @@ it('restores a place as private when a retraction arrives before Undo', async ()
 it('sends the visits of a place again when it becomes public', async () => {
   const { phone, tablet, placeId } = await createSharedPlace();
   phone.dispatch(updatePlace(placeId, { isPrivate: true }));
-  const visit = phone.dispatch(
-    logVisit({ placeId, date: '2027-01-01', note: '', reviewed: false }),
-  );
+  const visit = phone.dispatch(logVisit({ placeId, date: '2027-01-01', note: '' }));
   await phone.sync();
   phone.dispatch(updatePlace(placeId, { isPrivate: false }));
   await syncInOrder(phone, tablet);

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { useTheme } from '../contexts/ThemeContext';
 import { DateIdeasScreen } from '../screens/dates/DateIdeasScreen';
 import { JournalScreen } from '../screens/journal/JournalScreen';
+import { useReviewBadgeCount } from '../screens/journal/useDueReviews';
 import { MapScreen } from '../screens/map/MapScreen';
 import { RankingsScreen } from '../screens/ranking/RankingsScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
@@ -27,9 +28,10 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'journal']);
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const badgeCount = useReviewBadgeCount();
 
   return (
     <Tab.Navigator
@@ -62,7 +64,24 @@ export function TabNavigator() {
       <Tab.Screen name="Rankings" component={RankingsScreen} />
       <Tab.Screen name="DateIdeas" component={DateIdeasScreen} />
       <Tab.Screen name="Trips" component={TripsScreen} />
-      <Tab.Screen name="Journal" component={JournalScreen} />
+      <Tab.Screen
+        name="Journal"
+        component={JournalScreen}
+        options={
+          badgeCount > 0
+            ? {
+                tabBarBadge: badgeCount,
+                tabBarBadgeStyle: {
+                  ...typography.label,
+                  lineHeight: 18,
+                  color: colors.onError,
+                  backgroundColor: colors.error,
+                },
+                tabBarAccessibilityLabel: t('journal:tabWithReviews', { count: badgeCount }),
+              }
+            : {}
+        }
+      />
     </Tab.Navigator>
   );
 }

@@ -38,7 +38,8 @@ export async function pullPages(context: SyncContext): Promise<void> {
   while (hasMore) {
     const { cursor, partnershipId } = context.repositories.syncState.getState();
     // The cursor may be past partner records that the device dropped when its session ended.
-    const query = {
+    const restartPartner = partnershipId === null ? 'true' : undefined;
+    const query = { since: cursor ?? undefined, restartPartner } as const;
       since: cursor ?? undefined,
       restartPartner: partnershipId === null || undefined,
     };

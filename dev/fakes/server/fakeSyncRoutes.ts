@@ -72,7 +72,8 @@ export function handlePush(
 export function handlePull(state: FakeServerState, user: FakeUser, query: PullQuery): PullResponse {
   const cursor = parseCursor(state, query.since);
   const partnershipId = user.partnership?.id ?? null;
-  const isPartnerResumed = cursor?.partnershipId === partnershipId && !query.restartPartner;
+  const isPartnerResumed =
+    cursor?.partnershipId === partnershipId && query.restartPartner !== 'true';
 
   const ownPage = readPage(user, cursor?.revision ?? 0);
   const partnerPage =

@@ -5,10 +5,10 @@ import { SettingsGroup } from '../../components/SettingsGroup';
 import { SwitchRow } from '../../components/SettingsRow';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { requestNotificationPermission } from '../../store/dates/reminderThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferences/preferencesSlice';
 import { ChoiceRow } from './ChoiceRow';
-import { useNotificationPermission } from './useNotificationPermission';
 
 const DISTANCE_UNITS = ['system', 'km', 'miles'] as const;
 const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -19,11 +19,11 @@ export function PreferencesSection() {
   const dispatch = useAppDispatch();
   const runAction = useGuardedAction();
   const preferences = useAppSelector((state) => state.preferences);
-  const { permission, requestPermission } = useNotificationPermission();
+  const permission = useAppSelector((state) => state.notificationPermission);
 
   function toggleReminders(areRemindersEnabled: boolean) {
     dispatch(preferencesChanged({ areRemindersEnabled }));
-    if (areRemindersEnabled) runAction(requestPermission);
+    if (areRemindersEnabled) runAction(() => dispatch(requestNotificationPermission()));
   }
 
   return (

@@ -59,9 +59,7 @@ export function LogVisitScreen({ navigation, route }: StackScreenProps<'LogVisit
       title={t('visit.logTitle')}
       place={place}
       initialValues={{ date: formatISO(initialDate, { representation: 'date' }), note: '' }}
-      onSave={(values) =>
-        dispatch(logVisit({ ...values, placeId, reviewed: datePlanId !== undefined }))
-      }
+      onSave={(values) => dispatch(logVisit({ ...values, placeId }, datePlanId))}
       onFinish={leaveScreen}
     />
   );

@@ -15,7 +15,7 @@ const FIELDS = createPlaceFields({ name: 'Noodle Room', lat: 38.9, lon: -77 });
 async function createStoreWithRankedPlace() {
   const place = createPlace();
   const app = await createTestStore({ places: [place] });
-  app.dispatch(logVisit({ placeId: place.id, date: '2027-01-02', note: '', reviewed: false }));
+  app.dispatch(logVisit({ placeId: place.id, date: '2027-01-02', note: '' }));
   app.dispatch(rankPlace(place, 0));
   return { ...app, placeId: place.id };
 }

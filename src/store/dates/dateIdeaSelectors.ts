@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { DateCriteria } from '../../domain/dateIdeas/criteria';
+import { listDateCandidates, type NearbyVenue } from '../../domain/dateIdeas/suggestDateIdeas';
+import type { Coordinates } from '../../domain/geo/coordinates';
+import { findRank } from '../../domain/ranking/rankings';
+import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
+import { selectRankings } from '../ranking/rankingSelectors';
+import type { RootState } from '../types';
+
+export interface DateSearch {
+  center: Coordinates;
+  criteria: DateCriteria;
+  venues: readonly NearbyVenue[];
+}
+
+export const selectDateCandidates = createSelector(
+  [
+    selectPlaces,
+    selectPartnerPlaces,
+    selectRankings,
+    (state: RootState) => state.atlas.rankingEntry,
+    (_state: RootState, search: DateSearch) => search,
+  ],
+  (places, partnerPlaces, rankings, entriesById, { center, criteria, venues }) =>
+    listDateCandidates(
+      {
+        places,
+        partnerPlaces,
+        venues,
+        getScore: ({ id }) => findRank(rankings, entriesById.get(id))?.score,
+      },
+      center,
+      criteria,
+    ),
+);
