@@ -40,9 +40,6 @@ export async function pullPages(context: SyncContext): Promise<void> {
     // The cursor may be past partner records that the device dropped when its session ended.
     const restartPartner = partnershipId === null ? 'true' : undefined;
     const query = { since: cursor ?? undefined, restartPartner } as const;
-      since: cursor ?? undefined,
-      restartPartner: partnershipId === null || undefined,
-    };
     const page = await pullChanges(context.api, query, context.signal);
     applyPage(context, page);
     hasMore = page.hasMore;
