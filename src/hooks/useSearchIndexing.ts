@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppSelector } from '../store/hooks';
-import { selectPartnerPlacesById, selectPlacesById } from '../store/places/placeSelectors';
+import { selectPartnerPlaces, selectPlaces } from '../store/places/placeSelectors';
 import { indexPlaces } from '../store/search/searchSelectors';
 
 /** Takes a few milliseconds, so indexing drops no frame. */
@@ -10,8 +10,8 @@ const CHUNK_INTERVAL_MS = 16;
 
 /** Keeps the search index up to date between frames, so that a keystroke finds it ready. */
 export function useSearchIndexing(): void {
-  const ownPlaces = useAppSelector(selectPlacesById);
-  const partnerPlaces = useAppSelector(selectPartnerPlacesById);
+  const ownPlaces = useAppSelector(selectPlaces);
+  const partnerPlaces = useAppSelector(selectPartnerPlaces);
 
   useEffect(() => {
     const timer = setInterval(() => {

@@ -4,11 +4,9 @@ import { createPlace } from '../../testing/factories';
 import { PlaceSearchIndex } from './PlaceSearchIndex';
 import { listTypoVariants } from './typoVariants';
 
-const mapById = (places) => new Map(places.map((place) => [place.id, place]));
-
 function createIndex(places) {
   const index = new PlaceSearchIndex();
-  index.setPlaces(mapById(places));
+  index.setPlaces(places);
   return index;
 }
 
@@ -84,15 +82,33 @@ describe('PlaceSearchIndex', () => {
     const place = createPlace({ name: 'Lantern' });
     const index = createIndex([place]);
     index.indexPendingPlaces();
-    index.setPlaces(mapById([{ ...place, name: 'Ember' }]));
+    index.setPlaces([{ ...place, name: 'Ember' }]);
     expect([searchNames(index, 'lantern'), searchNames(index, 'ember')]).toEqual([[], ['Ember']]);
   });
 
   it('drops a deleted place', () => {
     const index = createNamedIndex(['Lantern']);
     index.indexPendingPlaces();
-    index.setPlaces(new Map());
+    index.setPlaces([]);
     expect(searchNames(index, 'lantern')).toEqual([]);
+  });
+
+  it('lists exactly the current places after any sequence of updates', () => {
+    const versions = ['a', 'b', 'c', 'd'].flatMap((id) =>
+      ['old', 'new'].map((version) => createPlace({ id, name: `Bar ${id} ${version}` })),
+    );
+    const atlases = fc.uniqueArray(fc.constantFrom(...versions), { selector: ({ id }) => id });
+    fc.assert(
+      fc.property(fc.array(fc.tuple(atlases, fc.nat(4)), { minLength: 1 }), (updates) => {
+        const index = new PlaceSearchIndex();
+        for (const [places, chunkSize] of updates) {
+          index.setPlaces(places);
+          index.indexPendingPlaces(chunkSize);
+        }
+        expect(new Set(index.search('bar', 10))).toEqual(new Set(updates.at(-1)[0]));
+      }),
+      { seed: 1, numRuns: 1_000 },
+    );
   });
 
   it('finds a word after any single edit', () => {

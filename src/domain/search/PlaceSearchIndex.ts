@@ -8,34 +8,53 @@ import {
   type SearchEntry,
 } from './placeScoring';
 
+/** Returns both lists without the items that they share at their start and at their end. */
+function trimCommonEnds<Item>(first: readonly Item[], second: readonly Item[]): [Item[], Item[]] {
+  const maxCount = Math.min(first.length, second.length);
+  let start = 0;
+  while (start < maxCount && first[start] === second[start]) start++;
+  let firstEnd = first.length;
+  let secondEnd = second.length;
+  while (firstEnd > start && secondEnd > start && first[firstEnd - 1] === second[secondEnd - 1]) {
+    firstEnd--;
+    secondEnd--;
+  }
+  return [first.slice(start, firstEnd), second.slice(start, secondEnd)];
+}
+
 /**
  * Caches the normalized text of each place, which is the costly part of a search. A query scans
  * that text with native string functions, and an edit replaces one entry.
  */
 export class PlaceSearchIndex {
   private readonly entries = new Map<string, SearchEntry>();
-  private places: ReadonlyMap<string, Place> = new Map();
-  private pendingPlaces: Place[] = [];
+  private readonly pendingPlaces = new Map<string, Place>();
+  private places: readonly Place[] = [];
 
   /** Drops removed places, and queues those whose record changed identity. */
-  setPlaces(places: ReadonlyMap<string, Place>): void {
+  setPlaces(places: readonly Place[]): void {
     if (places === this.places) return;
+    const [replacedPlaces, changedPlaces] = trimCommonEnds(this.places, places);
     this.places = places;
-    this.pendingPlaces = [];
-    this.entries.forEach((_entry, id) => {
-      if (!places.has(id)) this.entries.delete(id);
-    });
-    places.forEach((place, id) => {
-      if (this.entries.get(id)?.place !== place) this.pendingPlaces.push(place);
-    });
+    const changedIds = new Set(changedPlaces.map(({ id }) => id));
+    for (const { id } of replacedPlaces) {
+      this.pendingPlaces.delete(id);
+      if (!changedIds.has(id)) this.entries.delete(id);
+    }
+    for (const place of changedPlaces) {
+      if (this.entries.get(place.id)?.place !== place) this.pendingPlaces.set(place.id, place);
+    }
   }
 
   /** Indexes up to `maxCount` queued places. Returns true when more remain. */
   indexPendingPlaces(maxCount = Infinity): boolean {
-    for (const place of this.pendingPlaces.splice(-maxCount)) {
+    let indexedCount = 0;
+    for (const place of this.pendingPlaces.values()) {
+      if (indexedCount++ === maxCount) return true;
       this.entries.set(place.id, createSearchEntry(place));
+      this.pendingPlaces.delete(place.id);
     }
-    return this.pendingPlaces.length > 0;
+    return false;
   }
 
   /** Returns the best matches first. Typos are corrected only when nothing matches as typed. */

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Place } from '../../domain/model/place';
 import { PlaceSearchIndex } from '../../domain/search/PlaceSearchIndex';
-import { selectPartnerPlacesById, selectPlacesById } from '../places/placeSelectors';
+import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
 import type { RootState } from '../types';
 
 const OWN_RESULT_LIMIT = 8;
@@ -16,11 +16,11 @@ const partnerIndex = new PlaceSearchIndex();
 
 function createSearchSelector(
   index: PlaceSearchIndex,
-  selectPlaces: (state: RootState) => ReadonlyMap<string, Place>,
+  selectIndexedPlaces: (state: RootState) => readonly Place[],
   limit: number,
 ) {
   return createSelector(
-    [selectPlaces, (_state: RootState, text: string) => text],
+    [selectIndexedPlaces, (_state: RootState, text: string) => text],
     (places, text) => {
       index.setPlaces(places);
       return index.search(text, limit);
@@ -29,21 +29,17 @@ function createSearchSelector(
   );
 }
 
-export const selectMatchingPlaces = createSearchSelector(
-  ownIndex,
-  selectPlacesById,
-  OWN_RESULT_LIMIT,
-);
+export const selectMatchingPlaces = createSearchSelector(ownIndex, selectPlaces, OWN_RESULT_LIMIT);
 export const selectMatchingPartnerPlaces = createSearchSelector(
   partnerIndex,
-  selectPartnerPlacesById,
+  selectPartnerPlaces,
   PARTNER_RESULT_LIMIT,
 );
 
 /** Indexes up to `maxCount` places ahead of the next search. Returns true when more remain. */
 export function indexPlaces(
-  ownPlaces: ReadonlyMap<string, Place>,
-  partnerPlaces: ReadonlyMap<string, Place>,
+  ownPlaces: readonly Place[],
+  partnerPlaces: readonly Place[],
   maxCount: number,
 ): boolean {
   ownIndex.setPlaces(ownPlaces);
