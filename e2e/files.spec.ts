@@ -2,12 +2,15 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
+import { createDeletion } from '../src/domain/model/records';
 import { createPlace } from '../src/testing/factories';
 import {
+  BACKED_UP_PLACE_ID,
   BACKUP_PATH,
   chooseFile,
   createFile,
   createLargeFile,
+  createOldBackupFile,
   getFixturePath,
   openSettingsPage,
 } from './support/files';
@@ -127,6 +130,15 @@ test('restores a backup on another phone, with a private place still private', a
   await pressButton(otherPage, /^Restore$/);
   await pressButton(otherPage, 'Show list');
   await expect(otherPage.getByRole('button', { name: /Secret Garden.*Private/ })).toBeVisible();
+});
+
+test('brings back a place deleted since the backup on request', async ({ page, device }) => {
+  await device.launch({ records: [createDeletion('place', BACKED_UP_PLACE_ID)] });
+  await previewFile(page, createOldBackupFile());
+  await page.getByRole('switch', { name: 'Bring these back too' }).click();
+  await pressButton(page, /^Restore$/);
+  await pressButton(page, 'Show list');
+  await expect(page.getByRole('button', { name: /Kleines Café.*Private/ })).toBeVisible();
 });
 
 test('refuses a backup from a newer version', async ({ page, device }) => {

@@ -2,11 +2,13 @@ import { readFileSync } from 'node:fs';
 
 import { zipSync } from 'fflate';
 
+import { createDeletion } from '../../src/domain/model/records';
 import { defineScreens } from '../support/catalog';
 import {
-  BACKUP_PATH,
+  BACKED_UP_PLACE_ID,
   chooseFile,
   createFile,
+  createOldBackupFile,
   getFixturePath,
   openSettingsPage,
 } from '../support/files';
@@ -43,11 +45,17 @@ defineScreens('file import', { scenario: 'empty' }, async ({ page, device, captu
   await capture('import-result');
 });
 
-defineScreens('export and restore', {}, async ({ page, capture }) => {
-  await openSettingsPage(page, /^Export/);
-  await capture('export');
-  await page.getByRole('button', { name: 'Restore a backup' }).click();
-  await capture('restore-start');
-  await chooseFile(page, BACKUP_PATH);
-  await capture('restore-preview');
-});
+defineScreens(
+  'export and restore',
+  { records: [createDeletion('place', BACKED_UP_PLACE_ID)] },
+  async ({ page, capture }) => {
+    await openSettingsPage(page, /^Export/);
+    await capture('export');
+    await page.getByRole('button', { name: 'Restore a backup' }).click();
+    await capture('restore-start');
+    await chooseFile(page, createOldBackupFile());
+    await capture('restore-preview');
+    await page.getByRole('switch', { name: 'Bring these back too' }).click();
+    await capture('restore-preview-deleted');
+  },
+);

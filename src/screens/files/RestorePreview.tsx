@@ -112,9 +112,6 @@ export function RestorePreview({ backup, onRestored, onPickFile }: RestorePrevie
       {!isUpToDate && plan.keptCount > 0 && (
         <Notice icon="shield-checkmark" message={t('restore.kept', { count: plan.keptCount })} />
       )}
-      {restoredRows.length > 0 && (
-        <SettingsGroup title={t('restore.restoredTitle')}>{restoredRows}</SettingsGroup>
-      )}
       {plan.revivals.length > 0 && (
         <SettingsGroup title={t('restore.deletedTitle')}>
           {renderCounts(countByType(plan.revivals))}
@@ -128,6 +125,9 @@ export function RestorePreview({ backup, onRestored, onPickFile }: RestorePrevie
             onChange={setRevivesDeleted}
           />
         </SettingsGroup>
+      )}
+      {restoredRows.length > 0 && (
+        <SettingsGroup title={t('restore.restoredTitle')}>{restoredRows}</SettingsGroup>
       )}
     </Screen>
   );
