@@ -31,15 +31,27 @@ export function joinAlternatives(operands: readonly string[]): string {
   return `(${[...new Set(operands)].join('|')})`;
 }
 
-/** Requires each token in the name or the context, and at least one in the name. */
-function createTokenQuery(tokens: readonly QueryToken[]): string {
-  const spellingsByToken = tokens.map((token) => [token.word, ...token.corrections]);
-  const anyInName = joinAlternatives(spellingsByToken.flat().map(getNameLexeme));
-  if (tokens.length === 1) return anyInName;
-  const eachInAnyField = spellingsByToken.map((spellings) =>
-    joinAlternatives([...spellings.map(getNameLexeme), ...spellings.map(getContextLexeme)]),
+/** Requires each word in the name or the context, and at least one in the name. */
+function createWordQuery(words: readonly string[]): string {
+  const anyInName = joinAlternatives(words.map(getNameLexeme));
+  if (words.length === 1) return anyInName;
+  const eachInAnyField = words.map((word) =>
+    joinAlternatives([getNameLexeme(word), getContextLexeme(word)]),
   );
   return [...eachInAnyField, anyInName].join('&');
+}
+
+/**
+ * Returns the query as typed or, given corrections, one query for each. A single query with hundreds
+ * of alternatives would evaluate all of them for every row that has one of its common words.
+ */
+function createSpellingQueries(tokens: readonly QueryToken[]): string[] {
+  const words = tokens.map((token) => token.word);
+  const queries = tokens.flatMap(({ corrections }, index) =>
+    corrections.map((correction) => createWordQuery(words.with(index, correction))),
+  );
+  if (queries.length === 0) return [createWordQuery(words)];
+  return words.length === 1 ? [joinAlternatives(queries)] : queries;
 }
 
 /** Requires that the first or the last words of the query are a whole name. */
@@ -113,14 +125,19 @@ function removeRepeatedRows(rows: PlaceRow[]): PlaceRow[] {
 /** Returns the most notable matches and, where the limit cuts those short, the narrower matches. */
 export async function findCandidates(db: Database, search: CandidateSearch): Promise<PlaceRow[]> {
   const { tokens, kinds, areaQuery } = search;
-  const query = [createTokenQuery(tokens), areaQuery].filter(Boolean).join('&');
+  const addCondition = (queries: string[], condition: string) =>
+    queries.map((query) => `${query}&${condition}`);
+  const spellingQueries = createSpellingQueries(tokens);
+  const baseQueries = areaQuery ? addCondition(spellingQueries, areaQuery) : spellingQueries;
   const createNarrowQueries = (kind: PlaceKind) =>
-    createNarrowConditions(search, kind).map((condition) => `${query}&${condition}`);
+    createNarrowConditions(search, kind).flatMap((condition) =>
+      addCondition(baseQueries, condition),
+    );
 
   // Two letters can match a fifth of all rows, so such a query tries the major places first.
   if (isShortQuery(tokens)) {
     const queries = createQueries(kinds, (kind) => [
-      `${query}&${MAJOR_PLACE_LEXEME}`,
+      ...addCondition(baseQueries, MAJOR_PLACE_LEXEME),
       ...createNarrowQueries(kind),
     ]);
     const rows = removeRepeatedRows(await selectCandidates(db, queries));
@@ -129,8 +146,10 @@ export async function findCandidates(db: Database, search: CandidateSearch): Pro
 
   const notableRows = await selectCandidates(
     db,
-    createQueries(kinds, () => [query]),
+    createQueries(kinds, () => baseQueries),
   );
+  // With several spellings, the row count does not tell whether any one query reached the limit.
+  if (baseQueries.length > 1) return removeRepeatedRows(notableRows);
   const truncatedKinds = kinds.filter(
     (kind) => notableRows.filter((row) => row.kind === kind).length === ROWS_PER_QUERY,
   );
