@@ -1,1 +1,0 @@
-ALTER TABLE "event_feeds" ADD COLUMN "is_sample" boolean DEFAULT false NOT NULL;
