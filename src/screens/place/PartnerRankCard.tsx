@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 import { RankCard } from '../../components/place/RankCard';
 import type { Place } from '../../domain/model/place';
 import { useAppSelector } from '../../store/hooks';
-import { selectPartnerCounterpart } from '../../store/partner/counterpartSelectors';
+import { selectPartnerCounterpart } from '../../store/partner/partnerSelectors';
 import { selectPartnerRank } from '../../store/ranking/rankingSelectors';
 import { selectPartner } from '../../store/session/sessionSelectors';
 

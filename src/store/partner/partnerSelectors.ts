@@ -6,11 +6,19 @@ import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
 import { selectRank } from '../ranking/rankingSelectors';
 import type { RootState } from '../types';
 
-/** Results are kept per place, so one edit by the partner costs one look-up. */
-const selectOwnPlaceFinder = createSelector([selectPlaces], (places) => {
+/** Results are kept per place, so one edit in the other atlas costs one look-up. */
+function createPlaceFinder(places: readonly Place[]) {
   const index = new DuplicateIndex(places);
-  return weakMapMemoize((partnerPlace: Place) => index.find(partnerPlace));
-});
+  return weakMapMemoize((otherPlace: Place) => index.find(otherPlace));
+}
+
+const selectOwnPlaceFinder = createSelector([selectPlaces], createPlaceFinder);
+const selectPartnerPlaceFinder = createSelector([selectPartnerPlaces], createPlaceFinder);
+
+/** The partner's record of the place that `ownPlace` describes. */
+export function selectPartnerCounterpart(state: RootState, ownPlace: Place): Place | undefined {
+  return selectPartnerPlaceFinder(state)(ownPlace);
+}
 
 /** The user's own record of the place that `partnerPlace` describes. */
 export function selectOwnPlace(state: RootState, partnerPlace: Place): Place | undefined {
