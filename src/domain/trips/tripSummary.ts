@@ -6,7 +6,7 @@ export function getTripDistanceKm(trip: Trip): number | null {
   return trip.days.reduce((total, day) => total + (day.route?.distanceKm ?? 0), 0) || null;
 }
 
-export function getEndDate(trip: Trip): string {
+function getEndDate(trip: Trip): string {
   return trip.days.at(-1)?.date ?? trip.startDate;
 }
 

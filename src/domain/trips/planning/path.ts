@@ -19,6 +19,8 @@ export interface Projection {
 }
 
 const SIMPLIFICATION_DEGREES = 0.1 / KM_PER_LATITUDE_DEGREE;
+/** Douglas-Peucker is quadratic on a winding road, so it runs on chunks of this many points. */
+const CHUNK_POINT_COUNT = 64;
 /** Simplification keeps a point this often, so that interpolated times follow the road's speed. */
 const MAX_SEGMENT_MINUTES = 5;
 
@@ -30,7 +32,11 @@ export function createPath({ points, segmentSeconds }: Route): Path {
   const planarPoints = points.map(({ lat, lon }) => ({ lat, lon, x: lon, y: lat }));
   const [first, ...rest] = planarPoints;
   if (!first) throw new RangeError('route.points is empty');
-  const retained = new Set(simplify(planarPoints, SIMPLIFICATION_DEGREES, true));
+  const retained = new Set(
+    Array.from({ length: Math.ceil(points.length / CHUNK_POINT_COUNT) }, (_, index) =>
+      planarPoints.slice(index * CHUNK_POINT_COUNT, (index + 1) * CHUNK_POINT_COUNT + 1),
+    ).flatMap((chunk) => simplify(chunk, SIMPLIFICATION_DEGREES, true)),
+  );
   let [previous] = createStationaryPath(first);
   let lastKept = previous;
   const path: [PathPoint, ...PathPoint[]] = [previous];

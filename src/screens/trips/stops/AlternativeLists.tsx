@@ -63,14 +63,15 @@ function NearbyVenues({ selection, onSelect }: AlternativesProps) {
   const [result, setResult] = useState<Alternatives | 'loading' | 'failed'>('loading');
   const isLoading = result === 'loading';
 
-  const loadAlternatives = useEffectEvent(async (signal: AbortSignal) => {
-    const loaded = await dispatch(fetchAlternatives(selection, signal)).catch(() => null);
-    if (!signal.aborted) setResult(loaded ?? 'failed');
-  });
+  const loadAlternatives = useEffectEvent((signal: AbortSignal) =>
+    dispatch(fetchAlternatives(selection, signal)).catch(() => 'failed' as const),
+  );
   useEffect(() => {
     if (!isLoading) return;
     const controller = new AbortController();
-    void loadAlternatives(controller.signal);
+    void loadAlternatives(controller.signal).then((loaded) => {
+      if (!controller.signal.aborted) setResult(loaded);
+    });
     return () => controller.abort();
   }, [isLoading]);
 
