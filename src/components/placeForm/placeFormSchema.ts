@@ -66,7 +66,8 @@ export const placeFormSchema = object({
     .test(
       'tagCount',
       () => i18next.t('place:form.errors.tooManyTags', { maxCount: MAX_TAG_COUNT }),
-      (newTag, { parent }) => appendTag(parent.tags, newTag).length <= MAX_TAG_COUNT,
+      (newTag, { parent }: { parent: { tags: string[] } }) =>
+        appendTag(parent.tags, newTag).length <= MAX_TAG_COUNT,
     ),
   onBucketList: boolean().required(),
   isPrivate: boolean().required(),

@@ -21,8 +21,8 @@ export function refreshEvents(place: Place): AppThunk<Promise<CachedEvents>> {
   return async (_dispatch, getState, { api, adapters, repositories }) => {
     const events = await fetchVenueEvents(api, place);
     const entry = { fetchedAt: adapters.clock.now().toISOString(), events };
-    const { eventCache, runTransaction } = repositories;
-    runTransaction(() => {
+    const { eventCache } = repositories;
+    repositories.runTransaction(() => {
       eventCache.saveEntry(place.id, getVenueKey(place), entry);
       for (const placeId of eventCache.listPlaceIds())
         if (!selectPlace(getState(), placeId)) eventCache.deleteEntry(placeId);
