@@ -1,4 +1,6 @@
 import { createPlace } from '../src/testing/factories';
+import { submitSignIn } from './support/accounts';
+import { chooseFile, createFile } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getButton, getField } from './support/places';
 import { createEmail } from './support/seeds';
@@ -129,4 +131,30 @@ test('says that a short link waits for a sign-in, and restores it on Undo', asyn
   await getButton(page, 'Undo').click();
 
   await expect(getButton(page, 'Juniper & Finch Waiting for you to sign in')).toBeVisible();
+});
+
+test('expands a waiting short link after signing in', async ({ page, device }) => {
+  await device.launch();
+  await device.callControl('shareText', CAFE_LINK);
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(device, createEmail());
+
+  await expect(getField(page, 'Name')).toHaveValue('Juniper & Finch');
+});
+
+test('saves a queued file row at a pin that the user sets', async ({ page, device }) => {
+  await device.launch();
+  await getButton(page, 'Import saved places').click();
+  await chooseFile(page, createFile('ideas.csv', 'Name,Address\nAlbertina,"Platz 1, Vienna"'));
+  await getButton(page, 'Import 1 place').click();
+  await getButton(page, 'Open the map').click();
+  await getButton(page, /waiting/).click();
+  await getButton(page, /^Albertina Needs a pin/).click();
+  await page.getByRole('radio', { name: /Austria/ }).click();
+  await getField(page, 'Latitude').fill('48.2046');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'View').click();
+
+  await expect(page.getByText('Platz 1, Vienna')).toBeVisible();
+  await expect(page.getByText('Approximate location')).toHaveCount(0);
 });

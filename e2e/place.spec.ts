@@ -1,4 +1,5 @@
 import { createPlace } from '../src/testing/factories';
+import { createLinkedAccounts } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, openPlaceDetails } from './support/places';
 import { createEmail, createRankedRecords } from './support/seeds';
@@ -12,6 +13,18 @@ const STADIUM = {
 const EVENT_TIME = /\w+day,? \d+ \w+ 20\d\d · \d+:\d\d \S+/;
 
 test.describe('place form', () => {
+  test('names a long press after the venue at that point', async ({ page, device }) => {
+    // About 260 m west of the stadium, which is about 115 points on the first view.
+    const place = createPlace({ lat: 38.8899, lon: -76.9767 });
+    await device.launch({ places: [place], accountEmail: createEmail() });
+    const pinBox = await getButton(page, /^Noodle Room, /).boundingBox();
+    const position = { x: pinBox!.x + 130, y: pinBox!.y + 22 };
+    await device.longPress(page.getByRole('region', { name: 'Map of your places' }), position);
+
+    await expect(getField(page, 'Name')).toHaveValue(STADIUM.name);
+    await expect(getButton(page, 'Category, Stadium')).toBeVisible();
+  });
+
   test('shows each error at its field and keeps the typed text', async ({ page, device }) => {
     await device.launch({ places: [createPlace()] });
     await openPlaceDetails(page, 'Noodle Room');
@@ -66,6 +79,20 @@ test.describe('place form', () => {
 });
 
 test.describe('place details', () => {
+  test('shows the partner’s score of the same place', async ({
+    page,
+    device,
+    launchSecondDevice,
+  }) => {
+    const { owner, viewer } = await createLinkedAccounts();
+    const createRecords = () => createRankedRecords([createPlace()]);
+    await launchSecondDevice({ records: createRecords(), accountEmail: owner.email });
+    await device.launch({ records: createRecords(), accountEmail: viewer.email });
+    await openPlaceDetails(page, 'Noodle Room');
+
+    await expect(getButton(page, /^Score 10.0 Owner’s score/)).toBeVisible();
+  });
+
   test('restores a deleted place with its rank on Undo', async ({ page, device }) => {
     await device.launch({ records: createRankedRecords([createPlace()]) });
     await openPlaceDetails(page, 'Noodle Room');

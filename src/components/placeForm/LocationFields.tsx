@@ -14,6 +14,7 @@ import { parseFormLocation } from './placeFormValues';
 import { PlaceTextField } from './PlaceTextField';
 import type { PlaceFormState } from './usePlaceForm';
 
+const PICKER_HEIGHT = 200;
 const NO_CANDIDATES: readonly LocationCandidate[] = [];
 /** The numeric keypad of iOS has no minus sign. */
 const ANGLE_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
@@ -58,6 +59,7 @@ export function LocationFields({
         candidates={candidates}
         onChange={form.movePin}
         onSelectCandidate={form.selectCandidate}
+        style={styles.picker}
       />
       {isApproximate && (
         <Notice tone="accent" title={t('location.approximate')} message={t('form.approximate')} />
@@ -89,6 +91,7 @@ export function LocationFields({
 }
 
 const styles = StyleSheet.create({
+  picker: { minHeight: PICKER_HEIGHT },
   row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
 });

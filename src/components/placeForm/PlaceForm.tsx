@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { PLACE_STATUSES, type Place, type PlaceFields } from '../../domain/model/place';
+import { isSavedPlace } from '../../domain/places/placeDraft';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { formatLocality, joinDetails } from '../../i18n/formatters';
@@ -28,7 +29,7 @@ import { TagFields } from './TagFields';
 interface PlaceFormProps extends LocationFieldsProps {
   title: string;
   subtitle?: string;
-  /** Shown below the category and the status. */
+  /** Shown above the Save button. */
   notice?: ReactNode;
   /** Throws when the place cannot be saved; the form then keeps its values. */
   onSave: (fields: PlaceFields) => Place;
@@ -73,7 +74,7 @@ export function PlaceForm(props: PlaceFormProps) {
   const submitForm = form.handleSubmit(
     (values) => {
       const fields = readFormValues(values, form.draft);
-      const place = 'id' in form.draft ? undefined : dispatch(findDuplicatePlace(fields));
+      const place = isSavedPlace(form.draft) ? undefined : dispatch(findDuplicatePlace(fields));
       if (!place) return saveFields(fields);
       setDuplicate({ place, fields });
       setIsDuplicateShown(true);
@@ -85,12 +86,15 @@ export function PlaceForm(props: PlaceFormProps) {
     <Screen
       header={<Header title={title} subtitle={subtitle} hasBackButton />}
       footer={
-        <Button
-          label={t('common:actions.save')}
-          icon="checkmark"
-          isDisabled={isSubmitting || isSaved}
-          onPress={() => runAction(submitForm)}
-        />
+        <>
+          {notice}
+          <Button
+            label={t('common:actions.save')}
+            icon="checkmark"
+            isDisabled={isSubmitting || isSaved}
+            onPress={() => runAction(submitForm)}
+          />
+        </>
       }
     >
       <PlaceTextField
@@ -100,15 +104,14 @@ export function PlaceForm(props: PlaceFormProps) {
         autoCapitalize="words"
       />
       <CategoryPicker value={category} onChange={(value) => form.editValues({ category: value })} />
+      <LocationFields {...props} />
+      <SectionTitle title={t('form.personalTitle')} />
       <SegmentedControl
         label={t('form.labels.status')}
         options={PLACE_STATUSES.map((value) => ({ value, label: t(`common:statuses.${value}`) }))}
         value={status}
         onChange={(value) => form.editValues({ status: value })}
       />
-      {notice}
-      <LocationFields {...props} />
-      <SectionTitle title={t('form.personalTitle')} />
       <PlaceTextField form={form} name="notes" placeholder={t('form.notesPlaceholder')} multiline />
       <TagFields form={form} />
       <SettingsGroup>

@@ -126,6 +126,16 @@ describe('candidates', () => {
     expect(fields).toMatchObject({ ...typedValues, ...PARIS });
   });
 
+  test.each([
+    ['Juniper', '1 Rue Neuve, 2nd floor', '1 Rue Neuve, 2nd floor'],
+    ['Juniper', 'Paris, France', VENUE.address],
+    ['Another bar', '9 Old Street', VENUE.address],
+  ])('the draft "%s" at "%s" ends with the address "%s"', async (name, address, expected) => {
+    const draft = createDraft({ name, address });
+    const { fields } = await submitForm(draft, (form) => form.selectCandidate(VENUE));
+    expect(fields.address).toBe(expected);
+  });
+
   test('a town gives an approximate pin', async () => {
     const town = { ...VENUE, name: 'Paris', category: 'Other' };
     const { fields } = await submitForm(createDraft(), (form) => form.selectCandidate(town));

@@ -6,6 +6,8 @@ import { getDistanceKm, type Coordinates } from '../../domain/geo/coordinates';
 import type { LocationCandidate } from '../../domain/import/queuedImport';
 import {
   areNamesSimilar,
+  chooseAddress,
+  isSavedPlace,
   getDraftLocation,
   isTownCandidate,
   type PlaceDraft,
@@ -23,9 +25,8 @@ type FieldName = keyof PlaceFormValues;
 
 /** Returns the fields of `draft` that suggestions must leave alone from the start. */
 function listLockedFields(draft: PlaceDraft): FieldName[] {
-  const isSaved = 'id' in draft;
-  const isCategoryKnown = ![suggestCategory(draft.name), 'Other'].includes(draft.category);
-  return isSaved || isCategoryKnown ? ['category'] : [];
+  const isGuess = !isSavedPlace(draft) && draft.category === suggestCategory(draft.name);
+  return isGuess || draft.category === 'Other' ? [] : ['category'];
 }
 
 /** A place's form state. Suggestions fill in related fields, but never one that the user edited. */
@@ -70,7 +71,7 @@ export function usePlaceForm(initialDraft: PlaceDraft) {
   }
 
   function suggestFromEdit({ name, country, lat, lon }: Partial<PlaceFormValues>) {
-    if (name !== undefined) {
+    if (name !== undefined && !isSavedPlace(draft)) {
       const { venue } = form.getValues();
       const isVenueName = venue && areNamesSimilar(venue.name, name);
       if (!isVenueName) suggestValues({ category: suggestCategory(name) });
@@ -102,7 +103,7 @@ export function usePlaceForm(initialDraft: PlaceDraft) {
 
   /** Fills the form from place data. A town's center is only an approximate pin for a venue. */
   function applyCandidate(candidate: LocationCandidate) {
-    const { externalId, lat, lon, category, address } = candidate;
+    const { externalId, lat, lon, category } = candidate;
     const isTown = isTownCandidate(candidate);
     const name = form.getValues('name').trim() || (isTown ? '' : candidate.name);
     const isApproximate = isTown && name !== candidate.name;
@@ -111,7 +112,7 @@ export function usePlaceForm(initialDraft: PlaceDraft) {
     suggestLocality(candidate);
     if (isTown) return;
     suggestValues({
-      address: address ?? draft.address ?? '',
+      address: chooseAddress(candidate, draft),
       category: category === 'Other' ? suggestCategory(name) : category,
     });
   }

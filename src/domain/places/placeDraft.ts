@@ -10,18 +10,25 @@ export type PlaceDraft = UnlocatedPlaceFields & Partial<Coordinates>;
 
 export type NamedPoint = Coordinates & { name: string };
 
+export function isSavedPlace(draft: PlaceDraft): boolean {
+  return 'id' in draft;
+}
+
 export function getDraftLocation({ lat, lon }: Partial<Coordinates>): Coordinates | null {
   return lat === undefined || lon === undefined ? null : { lat, lon };
 }
 
-/** True when all words of one name occur in the other, as in "Mestalla" and "Estadio Mestalla". */
+/** True when every normalized word of `part` occurs in `text`. */
+export function containsWords(text: string, part: string): boolean {
+  const words = normalizeText(text).split(' ');
+  return normalizeText(part)
+    .split(' ')
+    .every((word) => words.includes(word));
+}
+
+/** True when one name contains the other, as "Estadio Mestalla" does "Mestalla". */
 export function areNamesSimilar(firstName: string, secondName: string): boolean {
-  const firstWords = normalizeText(firstName).split(' ');
-  const secondWords = normalizeText(secondName).split(' ');
-  return (
-    firstWords.every((word) => secondWords.includes(word)) ||
-    secondWords.every((word) => firstWords.includes(word))
-  );
+  return containsWords(firstName, secondName) || containsWords(secondName, firstName);
 }
 
 export function isSameVenue(first: NamedPoint, second: NamedPoint): boolean {
@@ -32,4 +39,16 @@ export function isSameVenue(first: NamedPoint, second: NamedPoint): boolean {
 
 export function isTownCandidate({ name, city, category }: LocationCandidate): boolean {
   return category === 'Other' && name === city;
+}
+
+/** True when the candidate's name and city account for every word of the draft's name. */
+export function isCandidateOfDraft({ name, city }: LocationCandidate, draft: PlaceDraft): boolean {
+  return containsWords(`${name} ${city}`, draft.name);
+}
+
+/** Keeps the draft's own address, unless it only names the town or belongs to another venue. */
+export function chooseAddress(candidate: LocationCandidate, draft: PlaceDraft): string {
+  const { address, city, country } = candidate;
+  if (!draft.address || !isCandidateOfDraft(candidate, draft)) return address ?? '';
+  return containsWords(`${city} ${country}`, draft.address) ? (address ?? '') : draft.address;
 }

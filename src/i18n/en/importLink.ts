@@ -14,7 +14,7 @@ export const importLink = {
   candidates: {
     confirmTitle: 'Is this the right spot?',
     missingTitle: 'Where is it?',
-    found: 'Pick a match or move the pin. Saving confirms it.',
+    found: 'Pick a match or move the pin, then save.',
     loading: 'Looking for matches…',
     notFound: 'We found no match. Search for it, or tap the map to set the pin.',
     offline: 'You’re offline, so start from a town and set the pin yourself.',

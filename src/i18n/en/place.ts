@@ -73,7 +73,7 @@ export const place = {
       signedOut: 'Sign in to see the latest games and concerts here.',
       offline: 'You’re offline. Events update when you reconnect.',
       private: 'Looking up events sends this private place’s name and position to the server.',
-      failed: 'Couldn’t load events from the server.',
+      failed: 'Couldn’t load events.',
     },
   },
   missing: {

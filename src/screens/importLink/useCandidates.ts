@@ -6,7 +6,7 @@ import { useOnlineSearch } from '../../components/search/useOnlineSearch';
 import type { LocationCandidate } from '../../domain/import/queuedImport';
 import type { ImportSource } from '../../domain/links/linkImport';
 import { findTownCandidates } from '../../domain/links/townCandidates';
-import { areNamesSimilar, getDraftLocation } from '../../domain/places/placeDraft';
+import { getDraftLocation, isCandidateOfDraft } from '../../domain/places/placeDraft';
 
 const MAX_CANDIDATE_COUNT = 4;
 
@@ -15,7 +15,7 @@ export type CandidateStatus =
 
 /**
  * Lists the possible locations of `source`: place data's matches, or else the towns that it names.
- * A first match of a similar name fills `form`, where the user confirms it by saving.
+ * A first match of the draft's name fills `form`, where the user confirms it by saving.
  */
 export function useCandidates(form: PlaceFormState, source: ImportSource) {
   const { query } = source;
@@ -34,7 +34,7 @@ export function useCandidates(form: PlaceFormState, source: ImportSource) {
 
   const applyFirstMatch = useEffectEvent(() => {
     const match = matches?.[0];
-    if (match && form.isLookupApplicable() && areNamesSimilar(match.name, form.draft.name))
+    if (match && form.isLookupApplicable() && isCandidateOfDraft(match, form.draft))
       form.applyCandidate(match);
   });
   useEffect(() => applyFirstMatch(), [matches]);
