@@ -106,7 +106,7 @@ test.each([
 ])('with isPrivate %s, leaves %i places to push', async (isPrivate, expectedCount) => {
   const { dispatch, repositories } = await createTestStore();
   await dispatch(importFile('a.csv', MIXED_CSV, { isPrivate }));
-  expect(repositories.outbox.listPending(10)).toHaveLength(expectedCount);
+  expect(repositories.outbox.listPending(0, 10)).toHaveLength(expectedCount);
 });
 
 test('writes nothing when it is aborted after staging has begun', async () => {

@@ -136,7 +136,7 @@ test('restores a place as private when the device holds only its retraction', as
   });
   restore(target, backup);
   expect(selectPlaces(target.getState())).toEqual([{ ...place, isPrivate: true }]);
-  expect(target.repositories.outbox.listPending(10)).toEqual([]);
+  expect(target.repositories.outbox.listPending(0, 10)).toEqual([]);
 });
 
 test('keeps a place private when the backup holds a newer public version', async () => {
