@@ -1,6 +1,5 @@
-import { TZDate } from '@date-fns/tz';
 import { decode } from '@mapbox/polyline';
-import { addDays, format, set } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
 
 import type { Coordinates } from '../domain/geo/coordinates';
 import { getTimeZone } from '../domain/towns/reverseLookup';
@@ -12,7 +11,7 @@ import type {
   VenueQuery,
   VenueResults,
 } from '../domain/trips/provider';
-import { parseClockTime } from '../domain/trips/time';
+import { addCalendarDays, getInstant, parseClockTime } from '../domain/trips/time';
 import { ApiError, hasApiStatus } from './ApiError';
 import type { ApiClient } from './client';
 import { fetchNearbyVenues, reverseGeocode } from './placeData';
@@ -49,20 +48,29 @@ async function fetchRoute(
   }
 }
 
-/** Returns the first instant after `openAt` at which the local clock shows `closesAt`, HH:mm. */
-function getClosingInstant(openAt: TZDate, closesAt: string): string {
-  const minutesOfDay = parseClockTime(closesAt);
-  const sameDay = set(openAt, { hours: Math.floor(minutesOfDay / 60), minutes: minutesOfDay % 60 });
-  return new Date((sameDay > openAt ? sameDay : addDays(sameDay, 1)).getTime()).toISOString();
+/** A moment on the clocks of `timezone`: `date` is YYYY-MM-DD and `time` is HH:mm. */
+interface LocalTime {
+  date: string;
+  time: string;
+  timezone: string;
 }
 
-function createListing(result: Schemas['NearbyVenue'], openAt: TZDate): ListedVenue {
+function getLocalTime(instant: string, timezone: string): LocalTime {
+  const date = formatInTimeZone(instant, timezone, 'yyyy-MM-dd');
+  return { date, time: formatInTimeZone(instant, timezone, 'HH:mm'), timezone };
+}
+
+/** Returns the first instant after `openAt` at which the local clock shows `closesAt`, HH:mm. */
+function getClosingInstant({ date, time, timezone }: LocalTime, closesAt: string): string {
+  const closingDate = closesAt > time ? date : addCalendarDays(date, 1);
+  return getInstant({ date: closingDate, timezone }, parseClockTime(closesAt)).toISOString();
+}
+
+function createListing(result: Schemas['NearbyVenue'], openAt: LocalTime): ListedVenue {
   const { externalId, name, category, lat, lon, city, notability, openState } = result;
   // The server reports no closing time that is more than a day away.
   const closesAt =
-    openState === 'open'
-      ? getClosingInstant(openAt, result.closesAt ?? format(openAt, 'HH:mm'))
-      : null;
+    openState === 'open' ? getClosingInstant(openAt, result.closesAt ?? openAt.time) : null;
   return { externalId, name, category, lat, lon, city, notability, openState, closesAt };
 }
 
@@ -73,9 +81,9 @@ async function fetchVenues(
 ): Promise<VenueResults> {
   const { lat, lon } = center;
   const query = { lat, lon, radiusKm, categories, limit, sort: 'notability' } as const;
-  const localTime = new TZDate(openAt, getTimeZone(center));
+  const localTime = getLocalTime(openAt, getTimeZone(center));
   const [open, all] = await Promise.all([
-    fetchNearbyVenues(api, { ...query, openAt: format(localTime, "yyyy-MM-dd'T'HH:mm") }, signal),
+    fetchNearbyVenues(api, { ...query, openAt: `${localTime.date}T${localTime.time}` }, signal),
     includesClosed ? fetchNearbyVenues(api, query, signal) : null,
   ]);
   const openIds = new Set(open.results.map((result) => result.externalId));

@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays, format, parseISO } from 'date-fns';
+import { fromZonedTime } from 'date-fns-tz';
 
 import type { TripDay } from '../model/trip';
 
@@ -24,14 +24,5 @@ export function addCalendarDays(date: string, dayCount: number): string {
 
 /** Returns the instant at which the clocks of the day's time zone show `minutesOfDay`. */
 export function getInstant(day: Pick<TripDay, 'date' | 'timezone'>, minutesOfDay: number): Date {
-  const date = parseISO(day.date);
-  const zonedDate = new TZDate(
-    date.getFullYear(),
-    date.getMonth(),
-    date.getDate(),
-    Math.floor(minutesOfDay / 60),
-    minutesOfDay % 60,
-    day.timezone,
-  );
-  return new Date(zonedDate.getTime());
+  return fromZonedTime(`${day.date}T${formatClockTime(minutesOfDay)}`, day.timezone);
 }

@@ -121,6 +121,7 @@ export const trips = {
     verified: 'Verified',
     hoursNotListed: 'Hours not listed',
     openUntil: 'Open until {{time}}',
+    openAllDay: 'Open 24 hours',
     mayBeClosed: 'May be closed then',
     saved: 'In your atlas',
     unverified: 'Not verified',

@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import type { Stop, StopVenue, Trip, TripDay } from '../../domain/model/trip';
@@ -7,6 +8,9 @@ import { isEmptySlot } from '../../domain/trips/stops';
 import { getTripDistanceKm } from '../../domain/trips/tripSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../../i18n/formatters';
+
+/** The length of the shortest day, when the clocks go forward. */
+const MIN_ALL_DAY_HOURS = 23;
 
 function hasEstimatedDrive({ stops, finalDrive }: TripDay): boolean {
   return (
@@ -73,8 +77,9 @@ export function useTripText() {
   function formatHours(venue: StopVenue): string | null {
     if (!venue.verified) return null;
     if (!venue.openInterval) return t('stop.hoursNotListed');
-    const { until } = venue.openInterval;
-    return until && t('stop.openUntil', { time: formatDate(until, 'time', getTimeZone(venue)) });
+    const { from, until } = venue.openInterval;
+    if (!until || differenceInHours(until, from) >= MIN_ALL_DAY_HOURS) return t('stop.openAllDay');
+    return t('stop.openUntil', { time: formatDate(until, 'time', getTimeZone(venue)) });
   }
 
   return {
