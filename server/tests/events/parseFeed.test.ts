@@ -40,6 +40,32 @@ describe.each(['UTC', 'America/Los_Angeles', 'Pacific/Auckland'])('in a process 
     ]);
   });
 
+  test.each([
+    ['RDATE;TZID=Europe/Paris', '20270313T210000,20270403T210000', ['03-13T20:00', '04-03T19:00']],
+    ['RDATE;TZID="Romance Standard Time"', '20270403T210000', ['04-03T19:00']],
+    ['RDATE', '20270201T180000Z,20270313T180000Z', ['03-13T18:00']],
+    ['RDATE', '20270410T180000', ['04-10T18:00']],
+    ['RDATE;VALUE=PERIOD', '20270313T180000Z/PT2H', ['03-13T18:00']],
+  ])('adds the occurrences of %s:%s', async (name, value, expectedTimes) => {
+    expect(await parseStartTimes({ DTSTART: '20270306T200000Z', [name]: value })).toEqual(
+      ['03-06T20:00', ...expectedTimes].map((time) => `2027-${time}`),
+    );
+  });
+
+  test('adds the RDATE days of an all-day event', async () => {
+    const properties = { 'DTSTART;VALUE=DATE': '20270306', 'RDATE;VALUE=DATE': '20270410' };
+    expect(await parseStartTimes(properties)).toEqual(['2027-03-06T00:00', '2027-04-10T00:00']);
+  });
+
+  test('applies EXDATE to a series of RDATE values', async () => {
+    const startTimes = await parseStartTimes({
+      DTSTART: '20270306T200000Z',
+      RDATE: '20270313T200000Z,20270320T200000Z',
+      EXDATE: '20270306T200000Z,20270313T200000Z',
+    });
+    expect(startTimes).toEqual(['2027-03-20T20:00']);
+  });
+
   test('keeps the local time of a series across a daylight-saving change', async () => {
     const startTimes = await parseStartTimes({
       'DTSTART;TZID=Europe/Paris': '20270320T200000',
@@ -137,4 +163,8 @@ test.each([
   ['The Final Tour', 'concert'],
 ])('infers that "%s" is a %s', (title, expectedKind) => {
   expect(inferEventKind(title)).toBe(expectedKind);
+});
+
+test('names an invalid RDATE value', async () => {
+  await expect(parseEvents({ DTSTART: '20270306T200000Z', RDATE: 'soon' })).rejects.toThrow('soon');
 });

@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import ical, { type EventInstance, type ParameterValue, type VEvent } from 'node-ical';
 import { z } from 'zod';
 import type { EventKind, events } from '../../db/schema/events.js';
+import { latitudeSchema, longitudeSchema } from '../../schemas/coordinates.js';
 import { inferEventKind } from './inferEventKind.js';
+import { splitRecurrenceDates } from './splitRecurrenceDates.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const RECURRENCE_HORIZON_DAYS = 365;
@@ -11,10 +13,7 @@ const ID_LENGTH = 24;
 
 export type FeedEvent = Omit<typeof events.$inferSelect, 'feedId' | 'venueExternalId'>;
 
-const geoSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-});
+const geoSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 
 /** A repeated property is parsed as an array. PostgreSQL rejects U+0000 in text. */
 function getText(values: ParameterValue | ParameterValue[] | undefined): string {
@@ -79,7 +78,8 @@ export async function parseFeed(
   const eventsById = new Map<string, FeedEvent>();
   for (const component of Object.values(await ical.async.parseICS(text))) {
     if (component?.type !== 'VEVENT' || !(component.start instanceof Date)) continue;
-    for (const instance of expandEvent(component, now)) {
+    const instances = splitRecurrenceDates(component).flatMap((series) => expandEvent(series, now));
+    for (const instance of instances) {
       const event = convertInstance(component, instance, kind);
       if (event.title && instance.event.status !== 'CANCELLED') eventsById.set(event.id, event);
     }
