@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, gt, lt, lte, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { RecordVersion } from '../services/sync/recordVersion.js';
 import type { Database } from './client.js';
@@ -20,7 +20,12 @@ const isOwnerRecord = eq(records.ownerId, sql.placeholder('ownerId'));
 
 const prepareOwnerLock = memoizeByKey((connection: Connection) =>
   connection
-    .select({ epoch: currentEpoch, revision: users.revision, partnerId: users.partnerId })
+    .select({
+      epoch: currentEpoch,
+      revision: users.revision,
+      partnerId: users.partnerId,
+      isSharingPaused: users.isSharingPaused,
+    })
     .from(users)
     .where(eq(users.id, sql.placeholder('ownerId')))
     .for('no key update')
@@ -40,15 +45,16 @@ const prepareLatestRevisions = memoizeByKey((db: Database) => {
       epoch: currentEpoch,
       revision: users.revision,
       partnershipId: users.partnershipId,
+      isSharingPaused: users.isSharingPaused,
       partner: { id: partners.id, revision: partners.revision },
     })
     .from(users)
-    .leftJoin(partners, eq(partners.id, users.partnerId))
+    .leftJoin(partners, and(eq(partners.id, users.partnerId), not(partners.isSharingPaused)))
     .where(eq(users.id, sql.placeholder('userId')))
     .prepare('find_latest_revisions');
 });
 
-/** Reads the revisions of the user and of the partner from one snapshot. */
+/** Reads the revisions of the user and, unless its sharing is paused, the partner in one snapshot. */
 export async function findLatestRevisions(db: Database, userId: string) {
   const [latest] = await prepareLatestRevisions(db).execute({ userId });
   return latest;

@@ -6,6 +6,8 @@ import type { Dependencies } from '../dependencies.js';
 import { findSession, type Session } from '../services/auth/sessions.js';
 import { createUnauthorizedError } from './errors.js';
 
+const BEARER_SECURITY = [{ bearerAuth: [] }];
+
 interface SessionEnv {
   Variables: { session: Session };
 }
@@ -17,21 +19,23 @@ async function authenticateRequest(context: Context, { db }: Dependencies): Prom
   return session;
 }
 
-/** Requires a session and exposes it as `context.var.session`. */
-export function createSessionMiddleware(dependencies: Dependencies) {
-  return createMiddleware<SessionEnv>(async (context, next) => {
+/** Returns the route options that require a session and expose it as `context.var.session`. */
+export function createSessionOptions(dependencies: Dependencies) {
+  const middleware = createMiddleware<SessionEnv>(async (context, next) => {
     context.set('session', await authenticateRequest(context, dependencies));
     await next();
   });
+  return { security: BEARER_SECURITY, middleware };
 }
 
-/** Requires a session and counts the request against the account's look-up limit. */
-export function createLookupMiddleware(dependencies: Dependencies) {
-  return createMiddleware(async (context, next) => {
+/** Returns the route options that require a session and apply the account's look-up limit. */
+export function createLookupOptions(dependencies: Dependencies) {
+  const middleware = createMiddleware(async (context, next) => {
     const { userId } = await authenticateRequest(context, dependencies);
     await dependencies.rateLimiters.lookupsPerAccount.consume(userId);
     await next();
   });
+  return { security: BEARER_SECURITY, middleware };
 }
 
 /** Logs one line per request, with the route pattern instead of the URL, which is client text. */

@@ -1,9 +1,6 @@
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
 import { ApiError, errorSchema, formatValidationIssues } from './errors.js';
 
-/** The `security` value of a route that needs a session. */
-export const BEARER_SECURITY = [{ bearerAuth: [] }];
-
 /** Creates a router that answers a failed validation with 400 `invalid_request`. */
 export function createRouter() {
   return new OpenAPIHono({

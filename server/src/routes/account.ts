@@ -1,8 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
-import { createSessionMiddleware } from '../http/middleware.js';
+import { createSessionOptions } from '../http/middleware.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   describeJsonBody,
   describeJsonResponse,
@@ -20,10 +19,7 @@ const USER_RESPONSES = {
 export function createAccountRoutes(dependencies: Dependencies) {
   const { db } = dependencies;
   const router = createRouter();
-  const sessionOptions = {
-    security: BEARER_SECURITY,
-    middleware: createSessionMiddleware(dependencies),
-  };
+  const sessionOptions = createSessionOptions(dependencies);
 
   router.openapi(
     createRoute({

@@ -1,9 +1,8 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
 import { getClientNetwork } from '../http/clientNetwork.js';
-import { createSessionMiddleware } from '../http/middleware.js';
+import { createSessionOptions } from '../http/middleware.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   describeErrorResponse,
   describeJsonBody,
@@ -71,8 +70,7 @@ export function createAuthRoutes(dependencies: Dependencies) {
       method: 'post',
       path: '/auth/logout',
       operationId: 'signOut',
-      security: BEARER_SECURITY,
-      middleware: createSessionMiddleware(dependencies),
+      ...createSessionOptions(dependencies),
       responses: {
         204: { description: 'The session and its sockets are closed' },
         ...SESSION_ERROR_RESPONSES,

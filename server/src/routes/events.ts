@@ -1,28 +1,23 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { EVENT_KINDS } from '../db/schema/events.js';
 import type { Dependencies } from '../dependencies.js';
-import { createLookupMiddleware } from '../http/middleware.js';
-import {
-  BEARER_SECURITY,
-  createRouter,
-  describeJsonResponse,
-  LOOKUP_ERROR_RESPONSES,
-} from '../http/router.js';
+import { createLookupOptions } from '../http/middleware.js';
+import { createRouter, describeJsonResponse, LOOKUP_ERROR_RESPONSES } from '../http/router.js';
+import { MAX_EXTERNAL_ID_LENGTH } from '../schemas/records.js';
 import { findUpcomingEvents } from '../services/events/findUpcomingEvents.js';
-
-const MAX_TEXT_LENGTH = 200;
+import { POINT_PARAMETERS } from './queryParameters.js';
 
 const textSchema = z
   .string()
-  .max(MAX_TEXT_LENGTH)
+  .max(MAX_EXTERNAL_ID_LENGTH)
   .refine((text) => !text.includes('\0'), 'Expected no U+0000');
 
 const querySchema = z
   .object({
     placeId: textSchema.optional().describe("The venue's externalId"),
     name: textSchema.optional().describe('With lat and lon, used when placeId names no venue'),
-    lat: z.coerce.number().min(-90).max(90).optional(),
-    lon: z.coerce.number().min(-180).max(180).optional(),
+    lat: POINT_PARAMETERS.lat.optional(),
+    lon: POINT_PARAMETERS.lon.optional(),
   })
   .refine(
     ({ placeId, lat, lon }) => placeId !== undefined || (lat !== undefined && lon !== undefined),
@@ -48,8 +43,7 @@ export function createEventRoutes(dependencies: Dependencies) {
       method: 'get',
       path: '/events',
       operationId: 'getEvents',
-      security: BEARER_SECURITY,
-      middleware: createLookupMiddleware(dependencies),
+      ...createLookupOptions(dependencies),
       request: { query: querySchema },
       responses: {
         200: describeJsonResponse(eventListSchema, 'Upcoming events, soonest first'),

@@ -1,8 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
-import { createLookupMiddleware } from '../http/middleware.js';
+import { createLookupOptions } from '../http/middleware.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   describeErrorResponse,
   describeJsonResponse,
@@ -20,8 +19,7 @@ export function createExpandRoutes(dependencies: Dependencies) {
       method: 'get',
       path: '/expand',
       operationId: 'expandLink',
-      security: BEARER_SECURITY,
-      middleware: createLookupMiddleware(dependencies),
+      ...createLookupOptions(dependencies),
       request: { query: z.object({ url: z.url().max(MAX_URL_LENGTH) }) },
       responses: {
         200: describeJsonResponse(expandedLinkSchema, 'The long map link'),

@@ -1,26 +1,21 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
-import { createLookupMiddleware } from '../http/middleware.js';
+import { createLookupOptions } from '../http/middleware.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   describeErrorResponse,
   describeJsonBody,
   describeJsonResponse,
   LOOKUP_ERROR_RESPONSES,
 } from '../http/router.js';
+import { latitudeSchema, longitudeSchema } from '../schemas/coordinates.js';
 import type { Coordinates } from '../services/geo/coordinates.js';
 import { geocodeBatch } from '../services/geocoding/geocodeBatch.js';
 import { reverseGeocode } from '../services/geocoding/reverseGeocode.js';
 import { searchPlaces } from '../services/geocoding/searchPlaces.js';
 import { createPlaceResult, placeResultSchema } from '../services/places/placeResult.js';
 import { getRegion, regionSourceSchema } from '../services/region/getRegion.js';
-import {
-  createNumberParameter,
-  latitudeSchema,
-  longitudeSchema,
-  POINT_PARAMETERS,
-} from './queryParameters.js';
+import { createNumberParameter, POINT_PARAMETERS } from './queryParameters.js';
 
 /** Fits a place's name and address at their own limits. */
 const MAX_QUERY_LENGTH = 700;
@@ -97,17 +92,14 @@ const reverseResponseSchema = z
 
 export function createGeocodingRoutes(dependencies: Dependencies) {
   const { db } = dependencies;
-  const sessionOptions = {
-    middleware: createLookupMiddleware(dependencies),
-    security: BEARER_SECURITY,
-  };
+  const lookupOptions = createLookupOptions(dependencies);
   return createRouter()
     .openapi(
       createRoute({
         method: 'get',
         path: '/geocode',
         operationId: 'geocode',
-        ...sessionOptions,
+        ...lookupOptions,
         request: { query: geocodeQuerySchema },
         responses: {
           200: describeJsonResponse(geocodeResponseSchema, 'Towns and venues, best first'),
@@ -129,7 +121,7 @@ export function createGeocodingRoutes(dependencies: Dependencies) {
         method: 'post',
         path: '/geocode/batch',
         operationId: 'geocodeBatch',
-        ...sessionOptions,
+        ...lookupOptions,
         request: { body: describeJsonBody(batchRequestSchema) },
         responses: {
           200: describeJsonResponse(batchResponseSchema, 'One result per row, in order'),
@@ -148,7 +140,7 @@ export function createGeocodingRoutes(dependencies: Dependencies) {
         method: 'get',
         path: '/reverse',
         operationId: 'reverseGeocode',
-        ...sessionOptions,
+        ...lookupOptions,
         request: { query: reverseQuerySchema },
         responses: {
           200: describeJsonResponse(reverseResponseSchema, 'What is at the point'),

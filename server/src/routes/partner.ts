@@ -1,8 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
-import { createSessionMiddleware } from '../http/middleware.js';
+import { createSessionOptions } from '../http/middleware.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   describeErrorResponse,
   describeJsonBody,
@@ -26,10 +25,7 @@ const STATE_RESPONSES = {
 export function createPartnerRoutes(dependencies: Dependencies) {
   const { db } = dependencies;
   const router = createRouter();
-  const sessionOptions = {
-    security: BEARER_SECURITY,
-    middleware: createSessionMiddleware(dependencies),
-  };
+  const sessionOptions = createSessionOptions(dependencies);
 
   router.openapi(
     createRoute({

@@ -1,12 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
-import { createLookupMiddleware } from '../http/middleware.js';
-import {
-  BEARER_SECURITY,
-  createRouter,
-  describeJsonResponse,
-  LOOKUP_ERROR_RESPONSES,
-} from '../http/router.js';
+import { createLookupOptions } from '../http/middleware.js';
+import { createRouter, describeJsonResponse, LOOKUP_ERROR_RESPONSES } from '../http/router.js';
 import { CATEGORIES } from '../services/places/categories.js';
 import { findNearbyVenues, isInsideRegion } from '../services/places/findNearbyVenues.js';
 import { placeResultSchema } from '../services/places/placeResult.js';
@@ -22,10 +17,10 @@ const nearbyQuerySchema = z.object({
   radiusKm: createNumberParameter(z.number().positive().max(MAX_RADIUS_KM)),
   categories: z
     .string()
-    .transform((list) => list.split(','))
+    .transform((list) => (list === '' ? [...CATEGORIES] : list.split(',')))
     .pipe(z.array(z.enum(CATEGORIES)))
     .optional()
-    .describe('Comma-separated; all categories when absent'),
+    .describe('Comma-separated; all categories when absent or empty'),
   limit: createNumberParameter(z.number().int().min(1).max(MAX_RESULT_COUNT)).default(
     DEFAULT_RESULT_COUNT,
   ),
@@ -60,8 +55,7 @@ export function createPlaceRoutes(dependencies: Dependencies) {
       method: 'get',
       path: '/places/nearby',
       operationId: 'findNearbyPlaces',
-      middleware: createLookupMiddleware(dependencies),
-      security: BEARER_SECURITY,
+      ...createLookupOptions(dependencies),
       request: { query: nearbyQuerySchema },
       responses: {
         200: describeJsonResponse(nearbyResponseSchema, 'The venues within `radiusKm`'),

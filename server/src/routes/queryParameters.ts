@@ -1,7 +1,5 @@
 import { z } from '@hono/zod-openapi';
-
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+import { latitudeSchema, longitudeSchema } from '../schemas/coordinates.js';
 
 /** Parses a query parameter as a number. Unlike `z.coerce`, it does not read an empty value as 0. */
 export function createNumberParameter(schema: z.ZodNumber) {

@@ -1,8 +1,7 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
-import { createLookupMiddleware } from '../http/middleware.js';
+import { createLookupOptions } from '../http/middleware.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   describeErrorResponse,
   describeJsonResponse,
@@ -42,8 +41,7 @@ export function createDrivingRoutes(dependencies: Dependencies) {
       method: 'get',
       path: '/route',
       operationId: 'getRoute',
-      security: BEARER_SECURITY,
-      middleware: createLookupMiddleware(dependencies),
+      ...createLookupOptions(dependencies),
       request: { query: z.object({ from: pointSchema, to: pointSchema }) },
       responses: {
         200: describeJsonResponse(routeSchema, 'The fastest drive'),

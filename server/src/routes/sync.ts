@@ -1,8 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import type { Dependencies } from '../dependencies.js';
-import { createSessionMiddleware } from '../http/middleware.js';
+import { createSessionOptions } from '../http/middleware.js';
 import {
-  BEARER_SECURITY,
   createRouter,
   describeErrorResponse,
   describeJsonBody,
@@ -26,10 +25,7 @@ const SYNC_ERROR_RESPONSES = {
 
 export function createSyncRoutes(dependencies: Dependencies) {
   const router = createRouter();
-  const sessionOptions = {
-    security: BEARER_SECURITY,
-    middleware: createSessionMiddleware(dependencies),
-  };
+  const sessionOptions = createSessionOptions(dependencies);
 
   router.openapi(
     createRoute({
@@ -64,10 +60,7 @@ export function createSyncRoutes(dependencies: Dependencies) {
     }),
     async (context) => {
       const { userId } = context.var.session;
-      return context.json(
-        await pullChanges(dependencies.db, userId, context.req.valid('query')),
-        200,
-      );
+      return context.json(await pullChanges(dependencies, userId, context.req.valid('query')), 200);
     },
   );
 

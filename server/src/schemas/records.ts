@@ -1,4 +1,6 @@
 import { z } from '@hono/zod-openapi';
+import { CATEGORIES } from '../services/places/categories.js';
+import { latitudeSchema, longitudeSchema } from './coordinates.js';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_NOTES_LENGTH = 10_000;
@@ -6,7 +8,7 @@ const MAX_ADDRESS_LENGTH = 500;
 const MAX_TAG_COUNT = 20;
 const MAX_TAG_LENGTH = 60;
 const MAX_SOURCE_URL_LENGTH = 8_000;
-const MAX_EXTERNAL_ID_LENGTH = 500;
+export const MAX_EXTERNAL_ID_LENGTH = 500;
 const MAX_SORT_KEY_LENGTH = 10_000;
 const MAX_PLAN_PLACE_COUNT = 100;
 const MAX_TRIP_NESTING_DEPTH = 16;
@@ -14,27 +16,13 @@ const MAX_TRIP_NESTING_DEPTH = 16;
 export const idSchema = z.guid().toLowerCase();
 export const instantSchema = z.iso.datetime({ offset: true });
 
-const categorySchema = z.enum([
-  'Dining',
-  'Cafe',
-  'Bar',
-  'Park',
-  'Nature',
-  'Historic',
-  'Museum',
-  'Stadium',
-  'Arena',
-  'Ballpark',
-  'ConcertHall',
-  'Shop',
-  'Other',
-]);
+const categorySchema = z.enum(CATEGORIES);
 
 export const placeDataSchema = z
   .object({
     name: z.string().max(MAX_NAME_LENGTH).regex(/\S/, 'Must not be blank'),
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
+    lat: latitudeSchema,
+    lon: longitudeSchema,
     address: z.string().max(MAX_ADDRESS_LENGTH).nullable(),
     city: z.string().max(MAX_ADDRESS_LENGTH),
     country: z.string().max(MAX_ADDRESS_LENGTH),
@@ -75,15 +63,24 @@ export const comparisonDataSchema = z
   })
   .openapi('ComparisonData');
 
+/** Also accepts a value's label, which differs in case and spacing: "Night out" for `nightOut`. */
+function createLabelEnum<const Value extends string>(values: Value[]) {
+  const parseLabel = (input: unknown) => {
+    const key = typeof input === 'string' && input.replaceAll(' ', '').toLowerCase();
+    return values.find((value) => value.toLowerCase() === key) ?? input;
+  };
+  return z.preprocess(parseLabel, z.enum(values));
+}
+
 export const datePlanDataSchema = z
   .object({
     placeIds: z.array(idSchema).max(MAX_PLAN_PLACE_COUNT),
-    vibe: z.enum(['cozy', 'active', 'foodie', 'cultural', 'nightOut']),
-    timeOfDay: z.enum(['morning', 'afternoon', 'evening', 'late']),
+    vibe: createLabelEnum(['cozy', 'active', 'foodie', 'cultural', 'nightOut']),
+    timeOfDay: createLabelEnum(['morning', 'afternoon', 'evening', 'late']),
     radiusKm: z.number().min(1).max(50),
     plannedFor: instantSchema,
     reminderAt: instantSchema,
-    reviewedAt: instantSchema.nullable(),
+    reviewedAt: instantSchema.nullable().default(null),
   })
   .openapi('DatePlanData');
 

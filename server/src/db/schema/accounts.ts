@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   index,
   integer,
   pgTable,
@@ -23,6 +24,8 @@ export const users = pgTable('users', {
   partnershipId: uuid(),
   /** The highest revision among the user's records. Changes only under this row's lock. */
   revision: bigint({ mode: 'number' }).notNull().default(0),
+  /** True from a database restore until a device of the user has pushed its records again. */
+  isSharingPaused: boolean().notNull().default(false),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
 });
 

@@ -6,9 +6,11 @@ import {
   type RevisionRange,
 } from '../../db/recordQueries.js';
 import { records } from '../../db/schema/sync.js';
+import type { Dependencies } from '../../dependencies.js';
 import { createUnauthorizedError } from '../../http/errors.js';
 import type { Change, PullQuery, PullResponse } from '../../schemas/sync.js';
 import { decodeCursor, encodeCursor } from './cursor.js';
+import { resumeSharing } from './epoch.js';
 import { convertToChange, SHARED_TYPES } from './recordVersion.js';
 
 const PAGE_CAPACITY: PageCapacity = { rowCount: 2000, byteCount: 2 * 1024 * 1024 };
@@ -48,14 +50,17 @@ async function readPage(db: Database, range: RevisionRange, capacity: PageCapaci
  * read together with the partnership, so a record written after an unlink is never included.
  */
 export async function pullChanges(
-  db: Database,
+  dependencies: Dependencies,
   userId: string,
   { since, restartPartner }: PullQuery,
 ): Promise<PullResponse> {
+  const { db } = dependencies;
   const latest = await findLatestRevisions(db, userId);
   if (!latest) throw createUnauthorizedError();
   const { epoch, partnershipId, partner } = latest;
   const cursor = since ? decodeCursor(since, latest) : undefined;
+  // After a restore, a device pulls from the start only once it has pushed its retractions.
+  if (latest.isSharingPaused && !cursor) await resumeSharing(dependencies, userId);
 
   const ownRange = {
     ownerId: userId,

@@ -52,7 +52,8 @@ async function storeVersions(
     cursor?.revision === owner.revision
       ? encodeCursor({ ...cursor, revision: owner.revision + written.length })
       : undefined;
-  return { ...result, partnerId: owner.partnerId, advancedCursor };
+  const partnerId = owner.isSharingPaused ? null : owner.partnerId;
+  return { ...result, partnerId, advancedCursor };
 }
 
 /** Applies the valid changes of `request` in one transaction. Repeating a push changes nothing. */

@@ -1,0 +1,1 @@
+ALTER TABLE "users" ADD COLUMN "is_sharing_paused" boolean DEFAULT false NOT NULL;
