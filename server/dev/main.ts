@@ -7,11 +7,9 @@ import { createDevApp } from './app.js';
 import { createDatabaseIfMissing, DEFAULT_DATABASE_URL } from './database.js';
 import { createPrintingMailer } from './mailer.js';
 import { loadPlaceData } from './placeData.js';
+import { RELAXED_RATE_LIMITS } from './rateLimits.js';
 import { sampleLinkTransport } from './sampleLinks.js';
 import { createTestLogins, PARTNER_EMAIL, TRAVELLER_EMAIL } from './testLogins.js';
-
-/** The preview and the end-to-end tests sign in far more often than a person does. */
-const RELAXED_LIMIT = { maxCount: 100_000, windowSeconds: 3600 };
 
 const config = readServerConfig({
   DATABASE_URL: DEFAULT_DATABASE_URL,
@@ -38,11 +36,7 @@ const mailer = createPrintingMailer();
 const dependencies = createDependencies(config, {
   mailer,
   linkTransport: sampleLinkTransport,
-  rateLimits: {
-    codesPerEmail: RELAXED_LIMIT,
-    codesPerIpAddress: RELAXED_LIMIT,
-    lookupsPerAccount: RELAXED_LIMIT,
-  },
+  rateLimits: RELAXED_RATE_LIMITS,
 });
 await applyMigrations(dependencies.db);
 await createTestLogins(dependencies);

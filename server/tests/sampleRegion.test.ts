@@ -13,7 +13,7 @@ import { CATEGORIES } from '../src/services/places/categories.js';
 import { getRegion } from '../src/services/region/getRegion.js';
 import { replaceTowns } from '../src/services/towns/loadTowns.js';
 import { parseGeonamesTable, readGeonamesTable } from '../src/services/towns/geonames.js';
-import { loadTestRegion, MESTALLA } from './support/eventRegion.js';
+import { createVenue, loadTestVenues } from './support/placeData.js';
 import { startTestServer } from './support/testServer.js';
 
 const { db, config, dependencies, createUser } = await startTestServer({
@@ -110,7 +110,7 @@ test('marks its feed as a sample, which a real import removes', async () => {
 });
 
 test('leaves an imported region in service', async () => {
-  await loadTestRegion(db, { venues: [MESTALLA] });
+  await loadTestVenues(db, [createVenue()]);
 
   await loadSampleRegion(db, config.DATA_DIRECTORY);
 

@@ -73,7 +73,7 @@ export function createFakeServer() {
     sockets: createFakeSocketHub((token) => state.usersByToken.get(token)?.account.id),
   };
 
-  const transport: AxiosAdapter = async (config) => {
+  const transport: AxiosAdapter = async (config: InternalAxiosRequestConfig<string>) => {
     await Promise.resolve();
     const response = { config, headers: {}, statusText: '' };
     try {

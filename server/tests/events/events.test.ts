@@ -5,19 +5,40 @@ import { eventFeeds } from '../../src/db/schema/events.js';
 import { importFeed } from '../../src/services/events/feeds.js';
 import { matchEventVenues } from '../../src/services/events/matchEventVenues.js';
 import { createCalendar, createEvent } from '../support/calendar.js';
-import { loadTestRegion, MESTALLA, NOU_MESTALLA } from '../support/eventRegion.js';
+import { createTown, createVenue, loadTestTowns, loadTestVenues } from '../support/placeData.js';
 import { startTestServer } from '../support/testServer.js';
 
+const VALENCIA = createTown({
+  name: 'Valencia',
+  lat: 39.47,
+  lon: -0.377,
+  countryCode: 'ES',
+  timezone: 'Europe/Madrid',
+});
+const MESTALLA = createVenue({
+  name: 'Mestalla',
+  category: 'Stadium',
+  lat: 39.4746,
+  lon: -0.3582,
+  notability: 1,
+});
+const NOU_MESTALLA = createVenue({
+  name: 'Nou Mestalla',
+  category: 'Stadium',
+  lat: 39.4895,
+  lon: -0.3964,
+});
 const FIXTURE = { DTSTART: '20270306T200000Z', LOCATION: 'Estadio Mestalla\\, València' };
 const WEMBLEY = { LOCATION: 'Wembley Stadium', GEO: '51.556;-0.2796' };
 
 const server = await startTestServer();
 const user = await server.createUser();
+await loadTestTowns(server.db, [VALENCIA]);
 
 beforeEach(async () => {
   vi.setSystemTime('2027-03-01T12:00:00Z');
   await server.db.delete(eventFeeds);
-  await loadTestRegion(server.db, { venues: [MESTALLA, NOU_MESTALLA] });
+  await loadTestVenues(server.db, [MESTALLA, NOU_MESTALLA]);
 });
 
 afterEach(() => {
@@ -38,7 +59,7 @@ test('requires a session', async () => {
   expect((await server.anonymous.get('/events?placeId=a')).status).toBe(401);
 });
 
-test.each(['', 'name=Mestalla', 'lat=39.47', 'lat=91&lon=0', 'placeId=%00'])(
+test.each(['', 'name=Mestalla', 'lat=39.47', 'lat=&lon=', 'lat=91&lon=0', 'placeId=%00'])(
   'rejects the query "%s"',
   async (query) => {
     expect((await user.get(`/events?${query}`)).body.error.code).toBe('invalid_request');
@@ -107,7 +128,7 @@ test('lists no event of a venue with a similar name', async () => {
 
 test('lists the events under both ids of a venue that is mapped twice', async () => {
   const duplicate = { ...MESTALLA, externalId: 'osm:node:3', name: 'Estadi de Mestalla' };
-  await loadTestRegion(server.db, { venues: [MESTALLA, duplicate] });
+  await loadTestVenues(server.db, [MESTALLA, duplicate]);
   await importEvents([FIXTURE]);
 
   expect([await getEvents(), await getEvents({ placeId: 'osm:node:3' })]).toMatchObject([
@@ -153,7 +174,7 @@ test('reports the locations that match no venue', async () => {
 
 test('matches stored events to the venues of a later region', async () => {
   await importEvents([FIXTURE]);
-  await loadTestRegion(server.db, { venues: [{ ...MESTALLA, externalId: 'osm:relation:9' }] });
+  await loadTestVenues(server.db, [{ ...MESTALLA, externalId: 'osm:relation:9' }]);
 
   await matchEventVenues(server.db);
 

@@ -63,6 +63,12 @@ test('finds a venue across the antimeridian', async () => {
   expect(await findNearby({ lat: -16.8, lon: 179.99 })).toHaveLength(1);
 });
 
+test('reads an empty categories parameter as all categories', async () => {
+  await loadTestVenues(db, [createVenue(), createVenue({ category: 'Park' })]);
+
+  expect(await findNearby({ categories: '' })).toHaveLength(2);
+});
+
 test('returns only the requested categories', async () => {
   await loadTestVenues(
     db,

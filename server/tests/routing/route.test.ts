@@ -9,7 +9,7 @@ import { createRoadsXml, type Road } from '../../dev/sampleRegion/roadsXml.js';
 import type { Coordinates } from '../../src/services/geo/coordinates.js';
 import { buildRoadGraph } from '../../src/services/routing/buildRoadGraph.js';
 import { loadValhallaActor } from '../../src/services/routing/valhallaActors.js';
-import { loadTestRegion } from '../support/eventRegion.js';
+import { loadTestVenues } from '../support/placeData.js';
 import { startTestServer } from '../support/testServer.js';
 
 const LYON = { lat: 45.75, lon: 4.85 };
@@ -37,7 +37,7 @@ async function writeInputFile(extension: string, content: string) {
 async function importRoads(...roads: Road[]) {
   const { file, graphDirectory } = await writeInputFile('.osm', createRoadsXml(roads));
   await buildRoadGraph([file], graphDirectory);
-  await loadTestRegion(server.db, { roadGraphDirectory: graphDirectory });
+  await loadTestVenues(server.db, [], graphDirectory);
 }
 
 function requestRoute(from: Coordinates, to: Coordinates) {
@@ -152,7 +152,7 @@ describe('GET /route after an import', () => {
   });
 
   test('reports a region without a road graph', async () => {
-    await loadTestRegion(server.db, { roadGraphDirectory: null });
+    await loadTestVenues(server.db, []);
 
     expect((await requestRoute(LYON, VALENCE)).body.error.code).toBe('no_road_data');
   });

@@ -63,8 +63,12 @@ export async function loadTestTowns(db: Database, towns = [createTown(), createM
   await db.transaction((transaction) => replaceTowns(transaction, towns));
 }
 
-export async function loadTestVenues(db: Database, venues: VenueInput[]) {
-  await replaceRegion(db, { venues, roadGraphDirectory: null, source: TEST_SOURCE });
+export async function loadTestVenues(
+  db: Database,
+  venues: VenueInput[],
+  roadGraphDirectory: string | null = null,
+) {
+  await replaceRegion(db, { venues, roadGraphDirectory, source: TEST_SOURCE });
 }
 
 export function createPath(pathname: string, parameters: object): string {

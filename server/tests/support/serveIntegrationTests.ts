@@ -5,13 +5,12 @@
 import { createDevApp } from '../../dev/app.js';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/database.js';
 import { createPrintingMailer } from '../../dev/mailer.js';
+import { RELAXED_RATE_LIMITS } from '../../dev/rateLimits.js';
 import { readServerConfig } from '../../src/config.js';
 import { applyMigrations } from '../../src/db/migrate.js';
 import { createDependencies } from '../../src/dependencies.js';
 import { startServer } from '../../src/server.js';
 import { createTestEnvironment } from './environment.js';
-
-const RELAXED_LIMIT = { maxCount: 100_000, windowSeconds: 3600 };
 
 const config = readServerConfig(createTestEnvironment({ LOG_LEVEL: 'warn' }));
 await createDatabaseIfMissing(config.DATABASE_URL);
@@ -19,7 +18,7 @@ await createDatabaseIfMissing(config.DATABASE_URL);
 const mailer = createPrintingMailer();
 const dependencies = createDependencies(config, {
   mailer,
-  rateLimits: { codesPerEmail: RELAXED_LIMIT, codesPerIpAddress: RELAXED_LIMIT },
+  rateLimits: RELAXED_RATE_LIMITS,
 });
 await applyMigrations(dependencies.db);
 const server = await startServer(

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createChangeOfEachType,
+  createDatePlanChange,
   createPlaceChange,
   createPlaceChanges,
   createStop,
@@ -37,6 +39,15 @@ describe('storing', () => {
     const place = createPlaceChange({ notes: 'a\u0000b\ud800 \\ "{NULL}", \'; --' });
     await pushChanges(user, [place]);
     expect((await pullPage(user)).changes).toEqual([place]);
+  });
+
+  test('accepts a date plan with labels for values and no reviewedAt', async () => {
+    const plan = createDatePlanChange(randomUUID());
+    const data = { ...plan.data, vibe: 'Night out', timeOfDay: 'Late', reviewedAt: undefined };
+    await pushChanges(user, [{ ...plan, data }]);
+    expect((await pullPage(user)).changes).toMatchObject([
+      { data: { vibe: 'nightOut', timeOfDay: 'late', reviewedAt: null } },
+    ]);
   });
 
   test('preserves unknown keys of a trip', async () => {
