@@ -1,6 +1,7 @@
 import { AxiosError } from 'axios';
 
 import { postLogout } from '../src/api/account';
+import { enqueueLink } from '../src/store/importQueue/importQueueThunks';
 import { updatePlace } from '../src/store/places/placeThunks';
 import { selectPartner, selectSyncStatus } from '../src/store/session/sessionSelectors';
 import {
@@ -74,6 +75,15 @@ describe('signing in and out', () => {
     expect(partner.getPartnerPlace(place.id)).toEqual(place);
   });
 
+  it("drops the partner's places when the phone starts without its token", async () => {
+    const [owner, partner] = await createLinkedDevices(server);
+    addPlace(owner);
+    await syncInOrder(owner, partner);
+    await partner.tokenStore.removeToken();
+    const { getState } = await createTestStore({ adapters: partner.adapters });
+    expect(getState().partner.place.size).toBe(0);
+  });
+
   it('sends the changes of an expired session after signing in again', async () => {
     const phone = await createSignedInDevice(server);
     await postLogout(phone.publicApi, phone.tokenStore.getToken());
@@ -93,6 +103,12 @@ describe('signing in and out', () => {
       privatePlaceCount: 1,
       unsentChangeCount: 1,
     });
+  });
+
+  it('counts a queued link as an unsent change', async () => {
+    const phone = await createSignedInDevice(server);
+    phone.dispatch(enqueueLink('https://maps.app.goo.gl/Queued1', ''));
+    expect(phone.dispatch(countDeviceOnlyRecords()).unsentChangeCount).toBe(1);
   });
 
   it("leaves the account's places on the server when the phone is erased", async () => {
@@ -168,6 +184,18 @@ describe('background sync', () => {
     phone.network.send = server.transport;
     await waitForStatus(phone, 'synced');
     expect(await listServerChanges(phone)).toMatchObject([{ id: place.id }]);
+  });
+
+  it('counts no pushed change as waiting when the pull fails', async () => {
+    const phone = await createSignedInDevice(server);
+    phone.network.send = (request) =>
+      request.url === '/sync/pull'
+        ? Promise.reject(new AxiosError('Network Error'))
+        : server.transport(request);
+    addPlace(phone);
+    startBackgroundSync(phone);
+    await waitForStatus(phone, 'failed');
+    expect(phone.getState().session.pendingCount).toBe(0);
   });
 
   it('discards a response that arrives after the phone was erased', async () => {

@@ -168,3 +168,14 @@ it('pushes everything again after the server is restored from a backup', async (
   await phone.sync();
   expect(await listServerChanges(phone)).toMatchObject([{ id: place.id }]);
 });
+
+it("drops the partner's places when the restored server has no partnership", async () => {
+  const fakeServer = startFakeServer();
+  const [owner, partner] = await createLinkedDevices(fakeServer);
+  const place = addPlace(owner);
+  await syncInOrder(owner, partner);
+  await owner.api.delete('/partner');
+  fakeServer.restoreEmptyBackup();
+  await partner.sync();
+  expect(partner.getPartnerPlace(place.id)).toBeUndefined();
+});

@@ -58,6 +58,9 @@ export async function createAppStore(adapters: Adapters) {
       }).prepend(dependencies.listeners.middleware),
   });
 
+  // A database restored onto another phone, or left by a crash during sign-out, has no token.
+  if (account && !tokenStore.getToken()) store.dispatch(endSession('signedOut'));
+
   const persistor = await new Promise<Persistor>((resolve) => {
     const started = persistStore(store, null, () => resolve(started));
   });

@@ -17,18 +17,20 @@ function decodePartnerChange(change: SyncChange): RecordChange<PartnerRecordType
 
 function applyPage(context: SyncContext, page: PullResponse): void {
   const { partner, syncState } = context.repositories;
-  const isNewPartnership = page.partnershipId !== syncState.getState().partnershipId;
+  const { cursor, partnershipId } = syncState.getState();
+  // Either way the server sends the partner's records from the start, or none without a partner.
+  const isPartnerDataStale = cursor === null || page.partnershipId !== partnershipId;
   const partnerChanges = page.partnerChanges.flatMap(decodePartnerChange);
 
   applyResponse(context, page, () => {
-    if (isNewPartnership) {
+    if (isPartnerDataStale) {
       partner.deleteAll();
       syncState.updateState({ partnershipId: page.partnershipId });
     }
     for (const change of partnerChanges) partner.applyChange(change);
   });
 
-  if (isNewPartnership) context.onPartnerRecordsCleared();
+  if (isPartnerDataStale) context.onPartnerRecordsCleared();
   if (partnerChanges.length > 0) context.onPartnerRecordsChanged(partnerChanges);
 }
 

@@ -45,9 +45,12 @@ export function signOut(): AppThunk<Promise<void>> {
 export function countDeviceOnlyRecords(): AppThunk<DeviceOnlyCounts> {
   return (_dispatch, getState, { repositories }) => {
     const { pendingCount, rejectedCount } = repositories.outbox.countRecords();
+    // The import queue never syncs, but an item that is already pinned has a place with its id.
+    const { importQueue, atlas } = getState();
+    const unsavedImportIds = [...importQueue.keys()].filter((id) => !atlas.place.has(id));
     return {
       privatePlaceCount: selectPlaces(getState()).filter((place) => place.isPrivate).length,
-      unsentChangeCount: pendingCount + rejectedCount,
+      unsentChangeCount: pendingCount + rejectedCount + unsavedImportIds.length,
     };
   };
 }

@@ -37,7 +37,7 @@ export function openSyncSession(token: string): AppThunk<Unsubscribe> {
         if (signal.aborted) return false;
         if (!(error instanceof ApiError)) console.error('Sync failed on the device.', error);
         isAccountStale ||= shouldRefreshAccount;
-        dispatch(sessionChanged({ syncOutcome: 'failed' }));
+        dispatch(sessionChanged({ syncOutcome: 'failed', ...repositories.outbox.countRecords() }));
         return false;
       }
     });
@@ -60,10 +60,10 @@ export function openSyncSession(token: string): AppThunk<Unsubscribe> {
     }, POLL_INTERVAL_MS);
 
     const removeListener = listeners.startListening({
-        matcher: isAnyOf(localChangesCommitted, syncRequested),
-        effect: (action) =>
-          syncRequested.match(action) ? requestFullSync() : scheduler.requestSync(),
-      });
+      matcher: isAnyOf(localChangesCommitted, syncRequested),
+      effect: (action) =>
+        syncRequested.match(action) ? requestFullSync() : scheduler.requestSync(),
+    });
     scheduler.requestSync();
 
     return () => {
