@@ -4,6 +4,7 @@ import { setApiBlocked } from './networkGate';
 import { previewOptions, scenario, type DeviceSettings, type PreviewOptions } from './options';
 import type { PreviewDatabase } from './previewDatabase';
 import { clearStorage, readJson, writeJson } from './storage';
+import { setTextScale } from './textScale';
 
 /** Operates the simulated phone. The control panel and the end-to-end tests share it. */
 export interface PreviewControls {
@@ -59,7 +60,7 @@ function applySettings(
   }
   if (clipboardText !== undefined) services.clipboard.setText(clipboardText);
   if (areWritesFailing !== undefined) database.setReadOnly(areWritesFailing);
-  if (textScale) document.documentElement.style.setProperty('--text-scale', String(textScale));
+  if (textScale) setTextScale(textScale);
 }
 
 export function createControls(services: FakeServices, database: PreviewDatabase): PreviewControls {

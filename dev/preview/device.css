@@ -29,13 +29,8 @@ body {
   }
 }
 
-/* Approximates the system text size. It ignores `maxFontSizeMultiplier`. */
-.device
-  :is([dir='auto'], input, textarea):not(
-    [style*='font-family: ionicons' i],
-    [style*='font-family: material' i],
-    .maplibregl-marker *,
-    [role='tablist'] [href] *
-  ) {
-  zoom: var(--text-scale, 1);
+/* textScale.ts sets the attribute and the variables. */
+[data-scaled-text] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
 }
