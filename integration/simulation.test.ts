@@ -1,3 +1,4 @@
+import { createAtlasState } from '../src/store/atlas/atlasReducer';
 import { redactPrivateStops } from '../src/sync/wireFormat';
 import { listServerChanges } from './support/device';
 import { connectToRealServer, startFakeServer } from './support/servers';
@@ -82,7 +83,7 @@ describe.each(RUNS)('simulation with seed %i on the %s server', (seed, _name, cr
 
   it('keeps the store equal to the database', () => {
     for (const { repositories, getState } of result.ownDevices) {
-      expect(getState().atlas).toEqual(repositories.records.loadAtlas());
+      expect(getState().atlas).toEqual(createAtlasState(repositories.records.loadAtlas()));
     }
   });
 });

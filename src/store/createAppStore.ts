@@ -4,6 +4,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 import type { Adapters } from '../adapters/types';
 import { createPublicApiClient, createSessionApiClient } from '../api/client';
 import { createRepositories } from '../db/repositories';
+import { createAtlasState } from './atlas/atlasReducer';
 import { createRootReducer } from './rootReducer';
 import { INITIAL_SESSION, sessionChanged } from './session/sessionSlice';
 import { endSession } from './session/signOutThunks';
@@ -38,8 +39,8 @@ export async function createAppStore(adapters: Adapters) {
   const store = configureStore({
     reducer: createRootReducer(adapters.preferenceStorage),
     preloadedState: {
-      atlas: repositories.records.loadAtlas(),
-      partner: repositories.partner.loadAtlas(),
+      atlas: createAtlasState(repositories.records.loadAtlas()),
+      partner: createAtlasState(repositories.partner.loadAtlas()),
       previousNotes: repositories.previousNotes.listNotes(),
       importQueue: repositories.importQueue.loadItems(),
       session: {

@@ -6,6 +6,7 @@ import type {
   RecordMaps,
   RecordType,
 } from '../../domain/model/records';
+import { buildRankings, updateRankings, type Rankings } from '../../domain/ranking/rankings';
 
 /** Reports committed writes to the user's records, made on this device or pulled. */
 export const recordsChanged = createAction<readonly RecordChange[]>('atlas/recordsChanged');
@@ -15,11 +16,19 @@ export const partnerRecordsCleared = createAction('partner/recordsCleared');
 /** Reports that the device database has been emptied. Every slice that mirrors it resets. */
 export const deviceDataErased = createAction('device/dataErased');
 
-const EMPTY_PARTNER_ATLAS: RecordMaps<PartnerRecordType> = {
+/** The records, with the order of each category kept up to date beside them. */
+type AtlasState<Maps> = Maps & { readonly rankings: Rankings };
+type PartnerMaps = RecordMaps<PartnerRecordType>;
+
+export function createAtlasState<Maps extends PartnerMaps>(records: Maps): AtlasState<Maps> {
+  return { ...records, rankings: buildRankings(records) };
+}
+
+const EMPTY_PARTNER_ATLAS = createAtlasState<PartnerMaps>({
   place: new Map(),
   rankingEntry: new Map(),
-};
-const EMPTY_ATLAS: RecordMaps = {
+});
+const EMPTY_ATLAS: AtlasState<RecordMaps> = {
   ...EMPTY_PARTNER_ATLAS,
   visit: new Map(),
   comparison: new Map(),
@@ -28,31 +37,29 @@ const EMPTY_ATLAS: RecordMaps = {
 };
 
 /** Copies only the maps that change. Immer would visit every record of a changed map. */
-function applyChanges<Type extends RecordType>(
-  atlas: RecordMaps<Type>,
-  changes: readonly RecordChange<Type>[],
-): RecordMaps<Type> {
+function applyChanges<Maps extends PartnerMaps & Partial<RecordMaps>>(
+  atlas: AtlasState<Maps>,
+  changes: readonly RecordChange[],
+): AtlasState<Maps> {
   const changedMaps: Partial<Record<RecordType, Map<string, unknown>>> = {};
   for (const { type, id, record } of changes) {
-    const recordsById = (changedMaps[type] ??= new Map(atlas[type]));
+    const recordsById = (changedMaps[type] ??= new Map<string, unknown>(atlas[type]));
     if (record) recordsById.set(id, record);
     else recordsById.delete(id);
   }
-  return { ...atlas, ...changedMaps };
+  const changed = { ...atlas, ...changedMaps };
+  const changedIds = new Set(changes.map(({ id }) => id));
+  return { ...changed, rankings: updateRankings(atlas.rankings, atlas, changed, changedIds) };
 }
 
-export function atlasReducer(atlas = EMPTY_ATLAS, action: UnknownAction): RecordMaps {
+export function atlasReducer(atlas = EMPTY_ATLAS, action: UnknownAction) {
   if (recordsChanged.match(action)) return applyChanges(atlas, action.payload);
   if (deviceDataErased.match(action)) return EMPTY_ATLAS;
   return atlas;
 }
 
-export function partnerAtlasReducer(
-  atlas = EMPTY_PARTNER_ATLAS,
-  action: UnknownAction,
-): RecordMaps<PartnerRecordType> {
+export function partnerAtlasReducer(atlas = EMPTY_PARTNER_ATLAS, action: UnknownAction) {
   if (partnerRecordsChanged.match(action)) return applyChanges(atlas, action.payload);
-  if (partnerRecordsCleared.match(action) || deviceDataErased.match(action))
-    return EMPTY_PARTNER_ATLAS;
-  return atlas;
+  const isCleared = partnerRecordsCleared.match(action) || deviceDataErased.match(action);
+  return isCleared ? EMPTY_PARTNER_ATLAS : atlas;
 }

@@ -1,24 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { Category } from '../../domain/model/place';
-import {
-  buildRankings,
-  findRank,
-  getRank,
-  type Rank,
-  type RankedPlace,
-} from '../../domain/ranking/rankings';
-import { selectPartnerPlacesById, selectPlaces, selectPlacesById } from '../places/placeSelectors';
+import { findRank, getRank, type Rank, type RankedPlace } from '../../domain/ranking/rankings';
+import { selectPlaces, selectPlacesById } from '../places/placeSelectors';
 import type { RootState } from '../types';
 
 const selectEntriesById = (state: RootState) => state.atlas.rankingEntry;
-const selectPartnerEntriesById = (state: RootState) => state.partner.rankingEntry;
 
-export const selectRankings = createSelector([selectEntriesById, selectPlacesById], buildRankings);
-const selectPartnerRankings = createSelector(
-  [selectPartnerEntriesById, selectPartnerPlacesById],
-  buildRankings,
-);
+export const selectRankings = (state: RootState) => state.atlas.rankings;
 
 /** Returns a new object on each call, so subscribe with `shallowEqual`. */
 export function selectRank(state: RootState, placeId: string): Rank | undefined {
@@ -27,7 +16,7 @@ export function selectRank(state: RootState, placeId: string): Rank | undefined 
 
 /** Returns a new object on each call, so subscribe with `shallowEqual`. */
 export function selectPartnerRank(state: RootState, placeId: string): Rank | undefined {
-  return findRank(selectPartnerRankings(state), state.partner.rankingEntry.get(placeId));
+  return findRank(state.partner.rankings, state.partner.rankingEntry.get(placeId));
 }
 
 /** A category's places with their scores, best first. */
