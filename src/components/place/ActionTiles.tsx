@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import type { ButtonAction } from '../Button';
 import { Card } from '../Card';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
+
+/** Below this window width per unit of font scale, four labels do not fit in one row. */
+const MIN_SINGLE_ROW_WIDTH = 320;
 
 interface ActionTile extends ButtonAction {
   icon: IconName;
@@ -13,6 +16,8 @@ interface ActionTile extends ButtonAction {
 }
 
 export function ActionTiles({ tiles }: { tiles: readonly ActionTile[] }) {
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : 0;
   return (
     <View style={styles.row}>
       {tiles.map(({ icon, label, isChecked, onPress }, index) => (
@@ -22,7 +27,7 @@ export function ActionTiles({ tiles }: { tiles: readonly ActionTile[] }) {
           aria-checked={isChecked}
           aria-label={label}
           onPress={onPress}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis }]}
         >
           <Icon name={icon} size={22} color="primary" />
           <Text variant="label" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -35,9 +40,9 @@ export function ActionTiles({ tiles }: { tiles: readonly ActionTile[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     padding: 0,
