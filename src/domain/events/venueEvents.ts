@@ -1,5 +1,5 @@
-import { tz } from '@date-fns/tz';
-import { addHours, endOfDay, isAfter, isWithinInterval } from 'date-fns';
+import { addHours, isAfter, isWithinInterval } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
 
 import type { Category, Place } from '../model/place';
 
@@ -40,9 +40,15 @@ export function isCacheFresh({ fetchedAt }: CachedEvents, now: Date): boolean {
   });
 }
 
+function formatLocalDate(instant: Date | string, timezone: string): string {
+  return formatInTimeZone(instant, timezone, 'yyyy-MM-dd');
+}
+
 /** An all-day event is upcoming until its day ends at the venue. */
 export function listUpcomingEvents(events: readonly VenueEvent[], now: Date): VenueEvent[] {
-  return events.filter(({ startsAt, timezone, isAllDay }) =>
-    isAfter(isAllDay ? endOfDay(startsAt, { in: tz(timezone) }) : startsAt, now),
+  return events.filter(
+    ({ startsAt, timezone, isAllDay }) =>
+      isAfter(startsAt, now) ||
+      (isAllDay && formatLocalDate(startsAt, timezone) === formatLocalDate(now, timezone)),
   );
 }

@@ -19,7 +19,7 @@ export function getDraftLocation({ lat, lon }: Partial<Coordinates>): Coordinate
 }
 
 /** True when every normalized word of `part` occurs in `text`. */
-export function containsWords(text: string, part: string): boolean {
+function containsWords(text: string, part: string): boolean {
   const words = normalizeText(text).split(' ');
   return normalizeText(part)
     .split(' ')
