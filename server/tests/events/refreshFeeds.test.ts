@@ -65,6 +65,18 @@ test('replaces the events of a due feed and keeps its kind', async () => {
   expect(await db.select().from(events)).toMatchObject([{ title: 'New', kind: 'game' }]);
 });
 
+test('does not register a feed again that was removed during its download', async () => {
+  const source = await startMockServer((_request, response) => {
+    void db.delete(eventFeeds).then(() => response.end(createFeedText('New')));
+  });
+  await importFeed(db, { source, kind: null });
+  await makeFeedsDue();
+
+  await refreshDueFeeds(db, logger);
+
+  expect(await db.$count(eventFeeds)).toBe(0);
+});
+
 test('downloads a due feed once when several refreshes run concurrently', async () => {
   const { requestUrls } = await registerFeed();
   await makeFeedsDue();

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/client.js';
 import { eventFeeds, events, type EventKind } from '../../db/schema/events.js';
-import { matchEventVenues } from './matchEventVenues.js';
+import { lockFeeds, matchEventVenues } from './matchEventVenues.js';
 import { parseFeed } from './parseFeed.js';
 import { readFeed } from './readFeed.js';
 
@@ -9,6 +9,8 @@ import { readFeed } from './readFeed.js';
 const INSERT_BATCH_SIZE = 2000;
 
 export interface Feed {
+  /** Given for a refresh, which must not register a feed again that was removed meanwhile. */
+  id?: number;
   source: string;
   kind: EventKind | null;
   isSample?: boolean;
@@ -34,6 +36,9 @@ export async function importFeed(db: Database, feed: Feed, now = new Date()): Pr
   };
 
   return db.transaction(async (transaction) => {
+    if (feed.id !== undefined && (await lockFeeds(transaction, feed.id)).length === 0) {
+      throw new Error(`Feed ${feed.id} was removed during its refresh`);
+    }
     const [row] = await transaction
       .insert(eventFeeds)
       .values({ source: feed.source, ...state })

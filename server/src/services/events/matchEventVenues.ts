@@ -45,7 +45,7 @@ function describeLocation({ location, lat, lon }: EventLocation): string {
 }
 
 /** The row locks serialise this with a concurrent import of the same feeds. */
-async function lockFeeds(transaction: QueryExecutor, feedId?: number): Promise<number[]> {
+export async function lockFeeds(transaction: QueryExecutor, feedId?: number): Promise<number[]> {
   const feeds = await transaction
     .select({ id: eventFeeds.id })
     .from(eventFeeds)
