@@ -119,3 +119,9 @@ test('reports a point in the sea', async () => {
     body: { error: { code: 'point_at_sea', message: 'The point 46,-5 is in the sea' } },
   });
 });
+
+test('reads a latitude that would underflow in PostgreSQL as 0', async () => {
+  await loadTestTowns(db, [createTown({ name: 'Equator', lat: 0.01, lon: 10 })]);
+
+  expect((await user.get('/reverse?lat=1e-320&lon=10')).body.city).toBe('Equator');
+});

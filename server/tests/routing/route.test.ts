@@ -94,6 +94,7 @@ describe('GET /route', () => {
 
   test.each([
     ['start', OPEN_SEA, LYON],
+    ['start', { lat: 90, lon: 0 }, LYON],
     ['destination', LYON, OPEN_SEA],
   ])('names the %s when it is far from every road', async (pointName, from, to) => {
     expect((await requestRoute(from, to)).body.error).toEqual({

@@ -9,6 +9,8 @@ import type { RoutingActor } from './valhallaActors.js';
 import { MAX_ROAD_DISTANCE_KM } from './valhallaConfig.js';
 
 const MAX_ROUTE_KM = 5000;
+/** Valhalla's `locate` throws at the North Pole, which is in no tile. */
+const MAX_LOCATE_LATITUDE = 89;
 
 const VALHALLA_ERROR_CODES = {
   distanceLimitExceeded: 154,
@@ -44,7 +46,8 @@ function createTooLongError(): ApiError {
 }
 
 async function createOutsideRegionError(actor: RoutingActor, from: Coordinates) {
-  const response = await actor.locate({ locations: [from], costing: 'auto' });
+  const location = { lat: Math.min(from.lat, MAX_LOCATE_LATITUDE), lon: from.lon };
+  const response = await actor.locate({ locations: [location], costing: 'auto' });
   const [origin] = locateResponseSchema.parse(response);
   const pointName = origin?.edges?.length ? 'destination' : 'start';
   const message = `No road lies within ${MAX_ROAD_DISTANCE_KM} km of the ${pointName}: it is in the sea or outside the imported region`;
