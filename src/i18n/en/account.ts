@@ -12,11 +12,10 @@ export const account = {
     invalid: 'That doesn’t look like an e-mail address.',
     submit: 'Send code',
     firstSync_one:
-      'The place on this phone will sync to your account. Private places never leave this phone.',
+      'The place on this phone will sync to your account. Private places are never synced.',
     firstSync_other:
-      'The {{count, number}} places on this phone will sync to your account. Private places never leave this phone.',
-    firstSync_zero:
-      'Places you save will sync to your account. Private places never leave this phone.',
+      'The {{count, number}} places on this phone will sync to your account. Private places are never synced.',
+    firstSync_zero: 'Places you save will sync to your account. Private places are never synced.',
     resume: 'Sign in as {{email}} to carry on syncing where this phone left off.',
   },
   code: {

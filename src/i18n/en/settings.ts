@@ -4,7 +4,7 @@ export const settings = {
     title: 'Account',
     promptTitle: 'Take your atlas everywhere',
     promptMessage:
-      'Sync your phones, share with a partner and plan trips. Until you sign in, your atlas stays on this phone.',
+      'Sync your phones, share with a partner and plan trips. Until you sign in, nothing is synced.',
     editName: 'Edit your name',
     nameTitle: 'Your name',
     nameLabel: 'Display name',
@@ -89,7 +89,8 @@ export const settings = {
   about: {
     title: 'About',
     privacy: 'No ads, no tracking',
-    privacyDescription: 'Your atlas leaves this phone only when you sign in.',
+    privacyDescription:
+      'Pinfolio syncs your atlas only when you sign in. An iPhone’s own backup also holds it, private places included.',
     credits: 'Data credits',
     version: 'Pinfolio {{version}}',
     openFailed: 'Couldn’t open that link.',

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -24,6 +25,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
     emailSchema,
     initialEmail,
     async (email) => {
+      // On Android, the next step avoids the keyboard only if it sees the keyboard open.
+      Keyboard.dismiss();
       await dispatch(requestSignInCode(email));
       onCodeSent(email);
     },
