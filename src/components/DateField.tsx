@@ -1,9 +1,10 @@
-import { formatISO, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 import { useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { formatCalendarDate } from '../domain/calendarDate';
 import { useFormatters } from '../hooks/useFormatters';
 import { SelectField, type FieldProps } from './Field';
 
@@ -48,7 +49,7 @@ export function DateField({
           isDark={isDark}
           onSelect={(date) => {
             setIsPicking(false);
-            onChange(formatISO(date, { representation: 'date' }));
+            onChange(formatCalendarDate(date));
           }}
           onDismiss={() => setIsPicking(false)}
         />

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { getDraftLocation } from '../../domain/places/placeDraft';
+import { useRequest } from '../../hooks/useRequest';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { describePoint } from '../../store/placeLookup/placeLookupThunks';
 import { selectCanReachServer } from '../../store/session/sessionSelectors';
@@ -13,26 +14,18 @@ import type { PlaceFormState } from './usePlaceForm';
 export function useVenueLookup(form: PlaceFormState, isEnabled: boolean): boolean {
   const dispatch = useAppDispatch();
   const canReachServer = useAppSelector(selectCanReachServer);
-  const [isSettled, setIsSettled] = useState(false);
-  const isDue = isEnabled && canReachServer && !isSettled;
+  const isPrivate = useWatch({ control: form.control, name: 'isPrivate' });
 
-  const lookUpVenue = useEffectEvent(async (signal: AbortSignal) => {
+  async function lookUpVenue(signal: AbortSignal) {
     const location = getDraftLocation(form.draft);
-    if (!location || form.getValues('isPrivate')) return;
+    if (!location) return;
     const point = { ...location, name: form.draft.name };
     const { venue, locality } = await dispatch(describePoint(point, signal));
     if (!form.isLookupApplicable()) return;
     if (venue) form.applyCandidate({ ...venue, ...location });
     else if (locality.city) form.suggestLocality(locality);
-  });
+  }
 
-  useEffect(() => {
-    if (!isDue) return undefined;
-    const controller = new AbortController();
-    const settle = () => setIsSettled(!controller.signal.aborted);
-    lookUpVenue(controller.signal).then(settle, settle);
-    return () => controller.abort();
-  }, [isDue]);
-
-  return isDue;
+  const isDue = isEnabled && canReachServer && !isPrivate;
+  return useRequest(isDue ? 'venue' : null, lookUpVenue).status === 'loading';
 }

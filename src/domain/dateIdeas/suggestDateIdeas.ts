@@ -1,11 +1,11 @@
 import { getDistanceKm, type Coordinates } from '../geo/coordinates';
 import type { Place, PlaceFields } from '../model/place';
+import { MIN_FAVORITE_SCORE } from '../model/ranking';
 import { DuplicateIndex } from '../places/DuplicateIndex';
 import { getDateCategories, type DateCriteria } from './criteria';
 
 export const IDEA_COUNT = 5;
 const PREFERRED_FAVORITE_COUNT = 3;
-const MIN_FAVORITE_SCORE = 7;
 
 /** A venue from place data. `closesAt` is HH:mm, or null when its hours are unknown. */
 export interface NearbyVenue {

@@ -1,5 +1,8 @@
 import type { Category } from './place';
 
+/** A visited place with at least this score is a favorite. */
+export const MIN_FAVORITE_SCORE = 7;
+
 /** The position of one place in its category. Scores and ranks are derived from these entries. */
 export interface RankingEntry {
   /** The id of the ranked place. */

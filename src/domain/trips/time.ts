@@ -1,6 +1,7 @@
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays, parseISO } from 'date-fns';
 import { fromZonedTime } from 'date-fns-tz';
 
+import { formatCalendarDate } from '../calendarDate';
 import type { TripDay } from '../model/trip';
 
 export const MS_PER_MINUTE = 60_000;
@@ -19,7 +20,7 @@ export function parseClockTime(clockTime: string): number {
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
-  return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+  return formatCalendarDate(addDays(parseISO(date), dayCount));
 }
 
 /** Returns the instant at which the clocks of the day's time zone show `minutesOfDay`. */

@@ -1,4 +1,5 @@
 import type { Category, Place } from '../model/place';
+import { MIN_FAVORITE_SCORE } from '../model/ranking';
 import { normalizeText } from '../text/normalizeText';
 import type { ListedVenue } from './provider';
 
@@ -10,8 +11,6 @@ const MAX_NOTABILITY_SCORE = 60;
 const GENERIC_NAME_SCORE = -40;
 const AMENITY_NAME_SCORE = -40;
 const CATEGORY_SCORES: Partial<Record<Category, number>> = { Park: -20, Nature: -5 };
-
-const MIN_FAVORITE_RANKING_SCORE = 7;
 
 /** Maps list sports grounds as parks, and petrol stations' counters as cafes. */
 const AMENITY_NAME_PATTERN =
@@ -45,5 +44,5 @@ export function scoreListedVenue({ notability, name, category }: ListedVenue): n
 export function scoreSavedPlace(place: Place, rankingScore: number | undefined): number | null {
   if (place.isPrivate || place.isApproximate) return null;
   if (place.status === 'wishlist') return place.onBucketList ? BUCKET_LIST_SCORE : WISHLIST_SCORE;
-  return (rankingScore ?? 0) >= MIN_FAVORITE_RANKING_SCORE ? FAVORITE_SCORE : null;
+  return (rankingScore ?? 0) >= MIN_FAVORITE_SCORE ? FAVORITE_SCORE : null;
 }

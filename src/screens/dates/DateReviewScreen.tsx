@@ -6,12 +6,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useToast } from '../../contexts/FeedbackContext';
 import type { DatePlan } from '../../domain/model/datePlan';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import type { StackScreenProps } from '../../navigation/routes';
-import { commitChanges } from '../../store/atlas/commitChanges';
 import { selectDatePlan, selectPlanPlaces } from '../../store/dates/datePlanSelectors';
 import { dismissReview } from '../../store/dates/datePlanThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -22,7 +21,7 @@ export function DateReviewScreen({ navigation, route }: StackScreenProps<'DateRe
   const { formatDate } = useFormatters();
   const dispatch = useAppDispatch();
   const runAction = useGuardedAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const plan = useAppSelector((state) => selectDatePlan(state, route.params.datePlanId));
   const places = useAppSelector(
     (state) => (plan ? selectPlanPlaces(state, plan) : []),
@@ -53,10 +52,7 @@ export function DateReviewScreen({ navigation, route }: StackScreenProps<'DateRe
 
   function dismissAndLeave(unreviewedPlan: DatePlan): void {
     const undoChanges = dispatch(dismissReview(unreviewedPlan));
-    showToast({
-      message: t('review.dismissed'),
-      onUndo: () => dispatch(commitChanges(undoChanges)),
-    });
+    showUndoToast(t('review.dismissed'), undoChanges);
     navigation.goBack();
   }
 

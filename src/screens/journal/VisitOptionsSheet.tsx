@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../components/ActionSheet';
-import { useToast } from '../../contexts/FeedbackContext';
 import type { Visit } from '../../domain/model/visit';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { joinDetails } from '../../i18n/formatters';
-import { commitChanges } from '../../store/atlas/commitChanges';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPlace } from '../../store/places/placeSelectors';
 import { deleteVisit } from '../../store/visits/visitThunks';
@@ -24,12 +23,12 @@ export function VisitOptionsSheet({ visit, ...sheetProps }: VisitOptionsSheetPro
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const runAction = useGuardedAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const placeName = useAppSelector((state) => selectPlace(state, visit.placeId)?.name ?? '');
 
   function deleteWithUndo(): void {
     const undoChanges = dispatch(deleteVisit(visit));
-    showToast({ message: t('visit.deleted'), onUndo: () => dispatch(commitChanges(undoChanges)) });
+    showUndoToast(t('visit.deleted'), undoChanges);
   }
 
   return (

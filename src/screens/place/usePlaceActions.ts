@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { useConfirm, useToast } from '../../contexts/FeedbackContext';
+import { useConfirm } from '../../contexts/FeedbackContext';
 import type { Place, PlaceFields } from '../../domain/model/place';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
-import { commitChanges } from '../../store/atlas/commitChanges';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { deletePlaces, updatePlace } from '../../store/places/placeThunks';
 import { selectPartner } from '../../store/session/sessionSelectors';
@@ -20,7 +20,7 @@ export function usePlaceActions(
   const dispatch = useAppDispatch();
   const { haptics } = useAdapters();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const runAction = useGuardedAction();
   const partner = useAppSelector(selectPartner);
 
@@ -53,10 +53,7 @@ export function usePlaceActions(
     onDeleted();
     haptics.play('warning');
     navigation.goBack();
-    showToast({
-      message: t('deletion.done', { name }),
-      onUndo: () => dispatch(commitChanges(undoChanges)),
-    });
+    showUndoToast(t('deletion.done', { name }), undoChanges);
   }
 
   return {

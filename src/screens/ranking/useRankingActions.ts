@@ -3,12 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
-import { useToast } from '../../contexts/FeedbackContext';
 import type { Place } from '../../domain/model/place';
 import type { RankedPlace } from '../../domain/ranking/rankings';
 import type { ActionSheetOption } from '../../components/ActionSheet';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
-import { commitChanges } from '../../store/atlas/commitChanges';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import { useAppDispatch } from '../../store/hooks';
 import { rankPlace, removeFromRanking } from '../../store/ranking/rankingThunks';
 
@@ -19,7 +18,7 @@ export function useRankingActions(isReorderable: boolean) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const runAction = useGuardedAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
 
   return useMemo(() => {
     function movePlace(place: Place, rankIndex: number) {
@@ -33,10 +32,7 @@ export function useRankingActions(isReorderable: boolean) {
       runAction(() => {
         const undoChanges = dispatch(removeFromRanking(id));
         haptics.play('warning');
-        showToast({
-          message: t('options.removed', { name }),
-          onUndo: () => dispatch(commitChanges(undoChanges)),
-        });
+        showUndoToast(t('options.removed', { name }), undoChanges);
       });
     }
 
@@ -71,5 +67,5 @@ export function useRankingActions(isReorderable: boolean) {
     }
 
     return { movePlace, getOptions };
-  }, [dispatch, haptics, isReorderable, navigation, runAction, showToast, t]);
+  }, [dispatch, haptics, isReorderable, navigation, runAction, showUndoToast, t]);
 }

@@ -15,6 +15,7 @@ import { listStops } from '../../domain/trips/stops';
 import { findNearestDay } from '../../domain/trips/tripSummary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
+import { useToday } from '../../hooks/useToday';
 import { joinDetails } from '../../i18n/formatters';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -22,7 +23,6 @@ import { selectPlace } from '../../store/places/placeSelectors';
 import { selectGroupedTrips } from '../../store/trips/tripSelectors';
 import { addPlaceToDay, saveTrip } from '../../store/trips/tripThunks';
 import { TripCard } from './TripCard';
-import { useToday } from './useToday';
 
 export function AddToTripScreen({ navigation, route }: StackScreenProps<'AddToTrip'>) {
   const { t } = useTranslation('trips');

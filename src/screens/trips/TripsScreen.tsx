@@ -8,12 +8,12 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { Trip } from '../../domain/model/trip';
+import { useToday } from '../../hooks/useToday';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectGroupedTrips } from '../../store/trips/tripSelectors';
 import { spacing } from '../../styles/tokens';
 import { TripCard } from './TripCard';
-import { useToday } from './useToday';
 
 const SECTIONS = ['upcoming', 'past'] as const;
 

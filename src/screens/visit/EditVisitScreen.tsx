@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../contexts/FeedbackContext';
+import { useUndoToast } from '../../hooks/useUndoToast';
 import type { StackScreenProps } from '../../navigation/routes';
-import { commitChanges } from '../../store/atlas/commitChanges';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPlace } from '../../store/places/placeSelectors';
 import { deleteVisit, updateVisit } from '../../store/visits/visitThunks';
@@ -12,7 +11,7 @@ import { VisitForm } from './VisitForm';
 export function EditVisitScreen({ navigation, route }: StackScreenProps<'EditVisit'>) {
   const { t } = useTranslation('ranking');
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const visit = useAppSelector((state) => state.atlas.visit.get(route.params.visitId));
   const place = useAppSelector((state) => visit && selectPlace(state, visit.placeId));
 
@@ -20,7 +19,7 @@ export function EditVisitScreen({ navigation, route }: StackScreenProps<'EditVis
 
   const deleteWithUndo = () => {
     const undoChanges = dispatch(deleteVisit(visit));
-    showToast({ message: t('visit.deleted'), onUndo: () => dispatch(commitChanges(undoChanges)) });
+    showUndoToast(t('visit.deleted'), undoChanges);
   };
 
   return (

@@ -1,9 +1,10 @@
-import { formatISO, min } from 'date-fns';
+import { min } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useConfirm, useToast } from '../../contexts/FeedbackContext';
+import { formatCalendarDate } from '../../domain/calendarDate';
 import type { Place } from '../../domain/model/place';
 import type { Rank } from '../../domain/ranking/rankings';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -58,7 +59,7 @@ export function LogVisitScreen({ navigation, route }: StackScreenProps<'LogVisit
     <VisitForm
       title={t('visit.logTitle')}
       place={place}
-      initialValues={{ date: formatISO(initialDate, { representation: 'date' }), note: '' }}
+      initialValues={{ date: formatCalendarDate(initialDate), note: '' }}
       onSave={(values) => dispatch(logVisit({ ...values, placeId }, datePlanId))}
       onFinish={leaveScreen}
     />

@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { formatISO, subDays } from 'date-fns';
+import { subDays } from 'date-fns';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -12,6 +12,7 @@ import { PlaceRow } from '../../components/PlaceRow';
 import { Screen } from '../../components/Screen';
 import { FormTextField } from '../../components/TextField';
 import { useAdapters } from '../../contexts/AdaptersContext';
+import { formatCalendarDate } from '../../domain/calendarDate';
 import { MAX_NOTES_LENGTH, type Place } from '../../domain/model/place';
 import type { Visit } from '../../domain/model/visit';
 import { useGuardedAction } from '../../hooks/useGuardedAction';
@@ -62,8 +63,8 @@ export function VisitForm({
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
   const recentDates = {
-    today: formatISO(clock.now(), { representation: 'date' }),
-    yesterday: formatISO(subDays(clock.now(), 1), { representation: 'date' }),
+    today: formatCalendarDate(clock.now()),
+    yesterday: formatCalendarDate(subDays(clock.now(), 1)),
   };
 
   async function commitAndLeave(commit: () => void) {

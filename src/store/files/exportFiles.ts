@@ -1,13 +1,12 @@
-import { format as formatDate } from 'date-fns/format';
-
 import { formatBackup, listBackupRecords } from '../../domain/backup/backupFile';
+import { formatCalendarDate } from '../../domain/calendarDate';
 import { exportPlaces, MIME_TYPES, type ExportFormat } from '../../domain/export/exportPlaces';
 import type { Place } from '../../domain/model/place';
 import type { AppThunk } from '../types';
 import { runTask } from './runTask';
 
 function createFileName(kind: 'backup' | 'places', date: Date, extension: string): string {
-  return `pinfolio-${kind}-${formatDate(date, 'yyyy-MM-dd')}.${extension}`;
+  return `pinfolio-${kind}-${formatCalendarDate(date)}.${extension}`;
 }
 
 export function sharePlaceFile(

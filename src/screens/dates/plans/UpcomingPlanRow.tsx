@@ -6,12 +6,11 @@ import { shallowEqual } from 'react-redux';
 import { ActionSheet, type ActionSheetOption } from '../../../components/ActionSheet';
 import { Icon } from '../../../components/Icon';
 import { PlaceRow } from '../../../components/PlaceRow';
-import { useToast } from '../../../contexts/FeedbackContext';
 import type { DatePlan } from '../../../domain/model/datePlan';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useGuardedAction } from '../../../hooks/useGuardedAction';
+import { useUndoToast } from '../../../hooks/useUndoToast';
 import { joinDetails } from '../../../i18n/formatters';
-import { commitChanges } from '../../../store/atlas/commitChanges';
 import { selectPlanPlaces } from '../../../store/dates/datePlanSelectors';
 import { cancelDatePlan } from '../../../store/dates/datePlanThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -28,7 +27,7 @@ export function UpcomingPlanRow({ plan, hasStarted }: UpcomingPlanRowProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const runAction = useGuardedAction();
-  const showToast = useToast();
+  const showUndoToast = useUndoToast();
   const places = useAppSelector((state) => selectPlanPlaces(state, plan), shallowEqual);
   const [openSheet, setOpenSheet] = useState<'options' | 'move' | null>(null);
   const schedule = joinDetails(
@@ -38,10 +37,7 @@ export function UpcomingPlanRow({ plan, hasStarted }: UpcomingPlanRowProps) {
 
   function cancelPlan(): void {
     const undoChanges = dispatch(cancelDatePlan(plan));
-    showToast({
-      message: t('upcoming.cancelled'),
-      onUndo: () => dispatch(commitChanges(undoChanges)),
-    });
+    showUndoToast(t('upcoming.cancelled'), undoChanges);
   }
 
   const reviewOption: ActionSheetOption = {

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { isCacheFresh } from '../../../domain/events/venueEvents';
 import type { Place } from '../../../domain/model/place';
+import { useRequest } from '../../../hooks/useRequest';
 import { readCachedEvents, refreshEvents } from '../../../store/events/eventThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsOnline, selectIsSignedIn } from '../../../store/session/sessionSelectors';
@@ -18,31 +19,24 @@ export function useVenueEvents(place: Place) {
   const isSignedIn = useAppSelector(selectIsSignedIn);
   const [cache, setCache] = useState(() => dispatch(readCachedEvents(place)));
   const [isRequestedByUser, setIsRequestedByUser] = useState(false);
-  const [hasFailed, setHasFailed] = useState(false);
-  if (hasFailed && !isOnline) setHasFailed(false);
 
   function getStatus(): EventsStatus {
     if (cache && isCacheFresh(cache, clock.now())) return 'fresh';
     if (!isSignedIn) return 'signedOut';
     if (!isOnline) return 'offline';
-    if (hasFailed) return 'failed';
     return place.isPrivate && !isRequestedByUser ? 'private' : 'loading';
   }
   const status = getStatus();
 
-  const loadEvents = useEffectEvent(() => {
-    void dispatch(refreshEvents(place))
-      .then(setCache, () => setHasFailed(true))
-      .finally(() => setIsRequestedByUser(false));
+  const request = useRequest(status === 'loading' ? place.id : null, async () => {
+    setCache(await dispatch(refreshEvents(place)));
+    setIsRequestedByUser(false);
   });
-  useEffect(() => {
-    if (status === 'loading') loadEvents();
-  }, [status]);
 
   function requestEvents() {
-    setHasFailed(false);
-    setIsRequestedByUser(true);
+    request.retry();
+    setIsRequestedByUser(place.isPrivate);
   }
 
-  return { cache, status, requestEvents };
+  return { cache, status: request.status === 'failed' ? request.status : status, requestEvents };
 }

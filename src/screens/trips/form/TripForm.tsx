@@ -1,4 +1,4 @@
-import { formatISO, nextSaturday } from 'date-fns';
+import { nextSaturday } from 'date-fns';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,11 +12,12 @@ import { Screen } from '../../../components/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { useAdapters } from '../../../contexts/AdaptersContext';
+import { formatCalendarDate } from '../../../domain/calendarDate';
 import { type Trip, TRIP_TYPES, type TripRequest, type Waypoint } from '../../../domain/model/trip';
+import { useToday } from '../../../hooks/useToday';
 import { useAppSelector } from '../../../store/hooks';
 import { selectCanReachServer } from '../../../store/session/sessionSelectors';
 import { spacing } from '../../../styles/tokens';
-import { useToday } from '../useToday';
 import { FailureNotice, RequirementNotice } from './FormNotices';
 import { PlanningProgress } from './PlanningProgress';
 import { TownField } from './TownField';
@@ -42,7 +43,7 @@ export function TripForm({ initialRequest, placeName, onCreate }: TripFormProps)
       type: 'road',
       origin: null,
       destination: null,
-      startDate: formatISO(nextSaturday(clock.now()), { representation: 'date' }),
+      startDate: formatCalendarDate(nextSaturday(clock.now())),
     },
   });
   const [type, origin, destination, startDate] = useWatch({

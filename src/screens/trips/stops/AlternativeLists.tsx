@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
@@ -8,13 +7,13 @@ import { SkeletonRows } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { type Coordinates, getDistanceKm } from '../../../domain/geo/coordinates';
 import {
-  type Alternatives,
   getSearchCenter,
   listSavedAlternatives,
   type SlotSelection,
 } from '../../../domain/trips/editing/findAlternatives';
 import { createPlaceTarget, type StopTarget } from '../../../domain/trips/stops';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useRequest } from '../../../hooks/useRequest';
 import { joinDetails } from '../../../i18n/formatters';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectPlaces } from '../../../store/places/placeSelectors';
@@ -60,44 +59,32 @@ function NearbyVenues({ selection, onSelect }: AlternativesProps) {
   const dispatch = useAppDispatch();
   const { formatHours } = useTripText();
   const formatDistanceFrom = useFormatDistanceFrom(selection);
-  const [result, setResult] = useState<Alternatives | 'loading' | 'failed'>('loading');
-  const isLoading = result === 'loading';
-
-  const loadAlternatives = useEffectEvent((signal: AbortSignal) =>
-    dispatch(fetchAlternatives(selection, signal)).catch(() => 'failed' as const),
+  const { status, response, retry } = useRequest('alternatives', (signal) =>
+    dispatch(fetchAlternatives(selection, signal)),
   );
-  useEffect(() => {
-    if (!isLoading) return;
-    const controller = new AbortController();
-    void loadAlternatives(controller.signal).then((loaded) => {
-      if (!controller.signal.aborted) setResult(loaded);
-    });
-    return () => controller.abort();
-  }, [isLoading]);
 
-  if (result === 'failed') {
-    const action = { label: t('common:actions.retry'), onPress: () => setResult('loading') };
+  if (status === 'failed') {
+    const action = { label: t('common:actions.retry'), onPress: retry };
     return <Notice tone="error" message={t('picker.nearbyFailed')} action={action} />;
   }
   return (
     <>
       <SectionTitle title={t('picker.nearby')} />
-      {isLoading && <SkeletonRows />}
-      {!isLoading && result.candidates.length === 0 && (
+      {status === 'loading' && <SkeletonRows />}
+      {response?.candidates.length === 0 && (
         <Text color="textSecondary">
-          {t(result.source ? 'picker.noNearby' : 'picker.noVenueData')}
+          {t(response.source ? 'picker.noNearby' : 'picker.noVenueData')}
         </Text>
       )}
-      {!isLoading &&
-        result.candidates.map(({ placeId, venue }) => (
-          <PlaceRow
-            key={venue.externalId}
-            name={venue.name}
-            category={venue.category}
-            subtitle={joinDetails(formatDistanceFrom(venue), formatHours(venue))}
-            onPress={() => onSelect({ placeId, venue })}
-          />
-        ))}
+      {response?.candidates.map(({ placeId, venue }) => (
+        <PlaceRow
+          key={venue.externalId}
+          name={venue.name}
+          category={venue.category}
+          subtitle={joinDetails(formatDistanceFrom(venue), formatHours(venue))}
+          onPress={() => onSelect({ placeId, venue })}
+        />
+      ))}
     </>
   );
 }
