@@ -54,3 +54,17 @@ it('returns a place to its position when a removal is undone', async () => {
   dispatch(commitChanges(dispatch(removeFromRanking(places[1].id))));
   expect(listScores()).toEqual(['A 10', 'B 5.5', 'C 1']);
 });
+
+it('returns the changes that restore the earlier rank and delete the new answers', async () => {
+  const [first, second] = [createPlace(), createPlace()];
+  const { dispatch, getState } = await createTestStore({ places: [first, second] });
+  dispatch(rankPlace(first, 0));
+  dispatch(rankPlace(second, 1, [{ referenceId: first.id, answer: 'worse' }]));
+  const expected = getState().atlas;
+
+  const undoChanges = dispatch(rankPlace(second, 0, [{ referenceId: first.id, answer: 'better' }]));
+  expect(getState().atlas).not.toEqual(expected);
+  dispatch(commitChanges(undoChanges));
+
+  expect(getState().atlas).toEqual(expected);
+});

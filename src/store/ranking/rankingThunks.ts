@@ -13,13 +13,13 @@ export interface AnsweredComparison {
 
 /**
  * Inserts or moves a place to `rankIndex` in its category, counted without the place itself, and saves
- * the answers that led there.
+ * the answers that led there. Commit the returned changes to undo both.
  */
 export function rankPlace(
   place: Place,
   rankIndex: number,
   comparisons: readonly AnsweredComparison[] = [],
-): AppThunk {
+): AppThunk<RecordChange[]> {
   return (dispatch, getState, { adapters }) => {
     const entries = createEntriesForInsert(
       selectRankings(getState())[place.category],
@@ -27,21 +27,31 @@ export function rankPlace(
       rankIndex,
     );
     const createdAt = adapters.clock.now().toISOString();
+    const answerChanges = comparisons.map(({ referenceId, answer }) =>
+      createUpsert('comparison', {
+        id: adapters.createId(),
+        category: place.category,
+        winnerId: answer === 'better' ? place.id : referenceId,
+        loserId: answer === 'better' ? referenceId : place.id,
+        tie: answer === 'tie',
+        createdAt,
+      }),
+    );
+    const previousEntries = getState().atlas.rankingEntry;
     dispatch(
       commitChanges([
         ...entries.map((entry) => createUpsert('rankingEntry', entry)),
-        ...comparisons.map(({ referenceId, answer }) =>
-          createUpsert('comparison', {
-            id: adapters.createId(),
-            category: place.category,
-            winnerId: answer === 'better' ? place.id : referenceId,
-            loserId: answer === 'better' ? referenceId : place.id,
-            tie: answer === 'tie',
-            createdAt,
-          }),
-        ),
+        ...answerChanges,
       ]),
     );
+    return [
+      ...entries.map(({ id }): RecordChange => ({
+        type: 'rankingEntry',
+        id,
+        record: previousEntries.get(id) ?? null,
+      })),
+      ...answerChanges.map(({ id }) => createDeletion('comparison', id)),
+    ];
   };
 }
 

@@ -10,10 +10,9 @@ import {
 } from '../../../domain/ranking/comparisonSearch';
 import type { RankedPlace } from '../../../domain/ranking/rankings';
 import { commitChanges } from '../../../store/atlas/commitChanges';
-import { rankPlaceWithUndo } from '../../../store/compare/rankPlaceWithUndo';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectRankedPlaces } from '../../../store/ranking/rankingSelectors';
-import type { AnsweredComparison } from '../../../store/ranking/rankingThunks';
+import { rankPlace, type AnsweredComparison } from '../../../store/ranking/rankingThunks';
 
 /** Maps `rankIndex` from `references` to `currentRanking`, which sync may have changed meanwhile. */
 function getCurrentRankIndex(
@@ -51,7 +50,7 @@ export function useComparison(place: Place) {
     try {
       if (nextStep.isFinished) {
         const rankIndex = getCurrentRankIndex(nextStep.rankIndex, references, others);
-        setUndoChanges(dispatch(rankPlaceWithUndo(place, rankIndex, answered)));
+        setUndoChanges(dispatch(rankPlace(place, rankIndex, answered)));
       } else if (undoChanges) {
         dispatch(commitChanges(undoChanges));
         setUndoChanges(null);
