@@ -10,6 +10,7 @@ export function eraseDatabase(database: AppDatabase): void {
   database.transaction(() => {
     for (const { name } of tables) database.run(sql`delete from ${sql.identifier(name)}`);
   });
-  // Deleted rows stay in the file's free pages until it is rebuilt.
+  // Deleted rows stay in the file's free pages and in the write-ahead log until both are rebuilt.
   database.run(sql`vacuum`);
+  database.all(sql`pragma wal_checkpoint(truncate)`);
 }
