@@ -9,8 +9,9 @@ export function createTokenStore(secureStore: SecureStore) {
   return {
     getToken: () => token,
 
+    /** An unreadable token counts as missing, so that the atlas still opens. */
     async loadToken(): Promise<void> {
-      token = await secureStore.getItem(TOKEN_KEY);
+      token = await secureStore.getItem(TOKEN_KEY).catch(() => null);
     },
 
     async saveToken(newToken: string): Promise<void> {
