@@ -8,25 +8,29 @@ const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 /** Long enough for the children to lay out and draw. */
 export const REDRAW_DURATION_MS = 500;
 
-/** Android redraws a tracked marker's bitmap on a timer, so track one only just after it changes. */
-function useIsRedrawing(appearance: string): boolean {
-  const [drawnAppearance, setDrawnAppearance] = useState<string | null>(null);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const timer = setTimeout(() => setDrawnAppearance(appearance), REDRAW_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [appearance]);
-  return drawnAppearance !== appearance;
+type NativeMapMarkerProps = MapMarkerProps & { zIndex?: number };
+
+/**
+ * Replaces the native marker when its appearance changes. Android keeps the old bitmap after a
+ * change that needs no layout, such as a color, and iOS never shrinks a marker's frame.
+ */
+export function NativeMapMarker(props: NativeMapMarkerProps) {
+  return <StaticMarker key={`${props.appearanceKey}:${props.isSelected}`} {...props} />;
 }
 
-export function NativeMapMarker({
-  id,
-  lat,
-  lon,
-  isSelected = false,
-  ...props
-}: MapMarkerProps & { zIndex?: number }) {
-  const isRedrawing = useIsRedrawing(`${props.appearanceKey}:${isSelected}`);
+/** Android redraws a tracked marker's bitmap on a timer, so track one only just after it mounts. */
+function useIsRedrawing(): boolean {
+  const [isRedrawing, setIsRedrawing] = useState(true);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const timer = setTimeout(() => setIsRedrawing(false), REDRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isRedrawing;
+}
+
+function StaticMarker({ id, lat, lon, isSelected = false, ...props }: NativeMapMarkerProps) {
+  const isRedrawing = useIsRedrawing();
   return (
     <Marker
       identifier={id}

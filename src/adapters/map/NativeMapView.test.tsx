@@ -82,18 +82,30 @@ test('draws outlines and town names only while offline', () => {
   expect(screen.UNSAFE_getAllByType('Polyline').length).toBeGreaterThan(100);
 });
 
-test('an Android marker tracks view changes only just after its appearance changes', () => {
-  jest.useFakeTimers();
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const createMarker = (appearanceKey) => (
+function createMarker(appearanceKey) {
+  return (
     <NativeMapMarker id="a" lat={0} lon={0} accessibilityLabel="Pin" appearanceKey={appearanceKey}>
       <Text>1</Text>
     </NativeMapMarker>
   );
-  const { rerender } = render(createMarker('wishlist'));
+}
+
+test('an Android marker tracks view changes only just after it mounts', () => {
+  jest.useFakeTimers();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  render(createMarker('wishlist'));
+  expect(screen.root.props.tracksViewChanges).toBe(true);
+
   act(() => jest.advanceTimersByTime(REDRAW_DURATION_MS));
   expect(screen.root.props.tracksViewChanges).toBe(false);
+});
 
-  rerender(createMarker('visited'));
-  expect(screen.root.props.tracksViewChanges).toBe(true);
+test.each([
+  ['keeps', 'wishlist', true],
+  ['replaces', 'visited', false],
+])('%s a wishlist marker that renders again as %s', (_outcome, appearanceKey, expected) => {
+  render(createMarker('wishlist'));
+  const initialMarker = screen.root;
+  screen.rerender(createMarker(appearanceKey));
+  expect(screen.root === initialMarker).toBe(expected);
 });

@@ -70,7 +70,7 @@ export function NativeMapView({ ref, isDark, isInteractive = true, ...props }: M
         style={StyleSheet.absoluteFill}
         accessibilityLabel={props.accessibilityLabel}
         initialRegion={toNativeRegion(props.initialRegion)}
-        // Android crashes on padding that is set before the map exists.
+        // Android applies padding only to a map that exists.
         mapPadding={isReady ? props.padding : undefined}
         userInterfaceStyle={isDark && Platform.OS === 'ios' ? 'dark' : 'light'}
         customMapStyle={getGoogleMapStyle(isDark)}

@@ -59,7 +59,7 @@ export interface MapViewProps {
 export interface MapMarkerProps extends Coordinates {
   id: string;
   accessibilityLabel: string;
-  /** Android draws `children` to a bitmap, and redraws it only when this or `isSelected` changes. */
+  /** On a phone, `children` are redrawn only when this or `isSelected` changes. */
   appearanceKey: string;
   /** A selected marker is drawn above the others. */
   isSelected?: boolean;

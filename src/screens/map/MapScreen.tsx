@@ -89,7 +89,8 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>) {
         onSelectPlace={isListShown ? openPlace : showPin}
         onSelectResult={openResult}
       />
-      <View aria-hidden={isSearchOpen} style={styles.content}>
+      {/* Without `collapsable`, each change of `aria-hidden` would reparent the native map. */}
+      <View aria-hidden={isSearchOpen} collapsable={false} style={styles.content}>
         {isListShown ? (
           <>
             <BrandCover style={{ height: searchBottom + spacing.md }} />
