@@ -19,7 +19,6 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** A sheet stays above every screen, so close it before navigating. */
 export function BottomSheet({
   isVisible,
   title,

@@ -1,8 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useOverlayState } from '../contexts/OverlayState';
 import { createThemedStyles } from '../hooks/createThemedStyles';
@@ -26,7 +28,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 interface OverlayProps {
   isVisible: boolean;
   position: 'bottom' | 'center';
-  /** Called for the backdrop and Android's back button. */
+  /** Called for the backdrop, for Android's back button, and when the screen loses focus. */
   onClose: () => void;
   children: ReactNode;
 }
@@ -40,6 +42,9 @@ export function Overlay({ isVisible, position, onClose, children }: OverlayProps
   const styles = useStyles();
   const { registerOverlay } = useOverlayState();
   const isMotionReduced = useReducedMotion();
+  const screenNavigation = use(NavigationContext);
+  // The library's default, the window's height, can leave out Android's system bars.
+  const { height: frameHeight } = useSafeAreaFrame();
   // Mounting on open puts this overlay above earlier ones and first in line for the back button.
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) setIsMounted(true);
@@ -49,6 +54,12 @@ export function Overlay({ isVisible, position, onClose, children }: OverlayProps
     Keyboard.dismiss();
     return registerOverlay();
   }, [isVisible, registerOverlay]);
+
+  // A shared link or a tapped reminder opens its screen at any time, and an overlay would cover it.
+  useEffect(() => {
+    if (isVisible) return screenNavigation?.addListener('blur', onClose);
+    return undefined;
+  }, [isVisible, onClose, screenNavigation]);
 
   if (!isMounted) return null;
   const isSliding = position === 'bottom' && !isMotionReduced;
@@ -65,6 +76,7 @@ export function Overlay({ isVisible, position, onClose, children }: OverlayProps
         backdropTransitionInTiming={ENTER_DURATION_MS}
         backdropTransitionOutTiming={EXIT_DURATION_MS}
         backdropOpacity={1}
+        deviceHeight={frameHeight}
         customBackdrop={<Backdrop onPress={onClose} />}
         onBackButtonPress={onClose}
         onModalHide={() => setIsMounted(false)}
@@ -73,6 +85,7 @@ export function Overlay({ isVisible, position, onClose, children }: OverlayProps
         <KeyboardAvoidingView
           behavior="padding"
           aria-hidden={!isVisible}
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[styles.fill, styles[position], isVisible ? styles.open : styles.closing]}
         >

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { spacing } from '../styles/tokens';
+import { BottomControls } from './BottomControls';
 
 interface ScreenProps {
   /** Stays at the top and covers the status bar; usually a `Header`. */
@@ -59,7 +60,7 @@ export function Screen({
         </View>
       )}
       {footer ? (
-        <View
+        <BottomControls
           style={[
             styles.footer,
             !hasTabBar && styles.footerBar,
@@ -67,7 +68,7 @@ export function Screen({
           ]}
         >
           {footer}
-        </View>
+        </BottomControls>
       ) : null}
     </KeyboardAvoidingView>
   );

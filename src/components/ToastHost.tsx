@@ -1,13 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ToastContext, type Toast } from '../contexts/FeedbackContext';
+import { ToastClearanceContext, ToastContext, type Toast } from '../contexts/FeedbackContext';
 import { useOverlayState } from '../contexts/OverlayState';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useGuardedAction } from '../hooks/useGuardedAction';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -16,17 +17,22 @@ import { Text } from './Text';
 const SHORT_DURATION_MS = 4_000;
 const LONG_DURATION_MS = 8_000;
 const ENTER_DURATION_MS = 180;
-/** Clears both the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar. */
+const MIN_BOTTOM_OFFSET = 64;
 
 export function ToastHost({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [clearances, setClearances] = useState<readonly { height: number }[]>([]);
+
+  const addClearance = useCallback((height: number) => {
+    const clearance = { height };
+    setClearances((others) => [...others, clearance]);
+    return () => setClearances((all) => all.filter((other) => other !== clearance));
+  }, []);
 
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    // The keyboard would cover the toast.
-    if (toast.tone === 'error') Keyboard.dismiss();
     const needsAttention = toast.tone === 'error' || toast.action || toast.onUndo;
     const timer = setTimeout(
       () => setToast(null),
@@ -37,21 +43,37 @@ export function ToastHost({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
+      <ToastClearanceContext value={addClearance}>{children}</ToastClearanceContext>
+      {toast && (
+        <ToastView
+          key={toast.message}
+          toast={toast}
+          clearance={Math.max(0, ...clearances.map(({ height }) => height))}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }
 
-function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+interface ToastViewProps {
+  toast: Toast;
+  /** The height of the controls at the bottom of the screen. */
+  clearance: number;
+  onDismiss: () => void;
+}
+
+function ToastView({ toast, clearance, onDismiss }: ToastViewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const runAction = useGuardedAction();
-  // A sheet's controls are at the bottom, so the toast moves out of their way.
-  const position = useOverlayState().isOverlayOpen
-    ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const { isOverlayOpen } = useOverlayState();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const position =
+    isOverlayOpen || isKeyboardVisible
+      ? { top: insets.top + spacing.sm }
+      : { bottom: Math.max(clearance, insets.bottom + MIN_BOTTOM_OFFSET) + spacing.sm };
   const isError = toast.tone === 'error';
   const action = toast.onUndo ? { label: t('actions.undo'), onPress: toast.onUndo } : toast.action;
 

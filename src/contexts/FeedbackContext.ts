@@ -17,6 +17,8 @@ export interface ConfirmOptions {
 }
 
 export const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+/** Keeps toasts `height` points above the bottom edge, until the returned function is called. */
+export const ToastClearanceContext = createContext<((height: number) => () => void) | null>(null);
 export const ConfirmContext = createContext<((options: ConfirmOptions) => Promise<boolean>) | null>(
   null,
 );

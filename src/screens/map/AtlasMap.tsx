@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapViewHandle } from '../../adapters/map/types';
+import { BottomControls } from '../../components/BottomControls';
 import { IconButton } from '../../components/IconButton';
 import { useLocate } from '../../components/map/useLocate';
 import { useAdapters } from '../../contexts/AdaptersContext';
@@ -105,7 +106,7 @@ export function AtlasMap(props: AtlasMapProps) {
         {selectedPlace ? [...markers, renderPlace(selectedPlace)] : markers}
       </MapView>
       <View style={[styles.topControls, { marginTop: topInset }]}>{children}</View>
-      <View style={styles.bottomControls}>
+      <BottomControls style={styles.bottomControls}>
         <View style={styles.buttonRow}>
           {markers.length === 0 && !selectedPlace && !isAtlasEmpty && (
             <OffscreenPlacesChip places={places} mapRef={mapRef} />
@@ -124,7 +125,7 @@ export function AtlasMap(props: AtlasMapProps) {
           <PinCard place={selectedPlace} isPartner={selection.isPartner} position={position} />
         )}
         {isAtlasEmpty && <EmptyAtlasCard />}
-      </View>
+      </BottomControls>
       <ClusterSheet
         places={stackedPlaces}
         position={position}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { BottomControls } from '../../../components/BottomControls';
 import { Button } from '../../../components/Button';
 import { CategorySheet } from '../../../components/CategoryPicker';
 import { useAdapters } from '../../../contexts/AdaptersContext';
@@ -69,7 +69,7 @@ export function BulkActions({ places, onDone }: BulkActionsProps) {
     onClose: () => setOpenSheet(null),
   });
   return (
-    <View style={styles.bar}>
+    <BottomControls style={styles.bar}>
       <Button
         {...buttonProps}
         variant="secondary"
@@ -104,7 +104,7 @@ export function BulkActions({ places, onDone }: BulkActionsProps) {
         {...getSheetProps('category')}
         onChange={(category) => applyEdit(createFieldEdit('category', category))}
       />
-    </View>
+    </BottomControls>
   );
 }
 

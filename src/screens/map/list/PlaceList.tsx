@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BottomControls } from '../../../components/BottomControls';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
@@ -121,12 +122,12 @@ export function PlaceList({ filter, onClearFilter, onShowMap }: PlaceListProps) 
       {selection.isActive ? (
         <BulkActions places={selection.places} onDone={selection.cancel} />
       ) : (
-        <View style={styles.floatingButtons}>
+        <BottomControls style={styles.floatingButtons}>
           {!isAtlasEmpty && <Button {...addPlaceAction} style={{ boxShadow: shadows.floating }} />}
           {onShowMap && (
             <IconButton variant="floating" icon="map" label={t('showMap')} onPress={onShowMap} />
           )}
-        </View>
+        </BottomControls>
       )}
     </View>
   );
@@ -138,9 +139,10 @@ const styles = StyleSheet.create({
   floatingButtons: {
     position: 'absolute',
     right: spacing.lg,
-    bottom: spacing.lg,
+    bottom: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingBottom: spacing.lg,
   },
 });
