@@ -39,6 +39,7 @@ export function createFakeServices() {
     files: createFakeFiles(),
     linking: createFakeLinking(),
     haptics: createFakeHaptics(),
+    setAppearance: () => undefined,
   } satisfies Partial<Adapters>;
 }
 

@@ -12,6 +12,7 @@ export function createFakeNotifier(clock: FakeClock) {
   const notifications = new Map<string, ScheduledNotification>();
   const taps = createBufferedEmitter<string>();
   const isDue = ({ at }: ScheduledNotification) => at <= clock.now();
+  const getDelivered = () => [...notifications.values()].filter(isDue);
 
   return {
     ...createFakePermission(),
@@ -27,7 +28,8 @@ export function createFakeNotifier(clock: FakeClock) {
       return Promise.resolve();
     },
     getScheduled: () => Promise.resolve([...notifications.values()].filter((each) => !isDue(each))),
-    getDelivered: () => [...notifications.values()].filter(isDue),
+    getDelivered,
+    getDeliveredIds: () => Promise.resolve(getDelivered().map(({ id }) => id)),
     subscribeToTaps: taps.subscribe,
     tap: (id: string) => {
       notifications.delete(id);

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
+import * as Linking from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createDeviceAdapters } from './createDeviceAdapters';
 
@@ -11,6 +12,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
@@ -37,4 +39,23 @@ test('a secret is stored for this device only', async () => {
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'value', {
     keychainAccessible: 'this device',
   });
+});
+
+test('a URL is handed to the system', async () => {
+  await createDeviceAdapters().linking.openUrl('https://maps.apple.com/?daddr=1,2');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://maps.apple.com/?daddr=1,2');
+});
+
+test('opening a URL rejects when no app handles it', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No activity found'));
+  await expect(createDeviceAdapters().linking.openUrl('geo:1,2')).rejects.toThrow('No activity');
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the %s appearance sets the native color scheme to %s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  createDeviceAdapters().setAppearance(appearance);
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

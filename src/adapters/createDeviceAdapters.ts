@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { resolveApiBaseUrl } from './device/apiBaseUrl';
 import { appState } from './device/appState';
@@ -44,6 +44,8 @@ export function createDeviceAdapters(): Adapters {
       openSystemSettings: openSettings,
     },
     haptics,
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     isMapAvailable: Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true,
     MapView: NativeMapView,
     MapMarker: NativeMapMarker,

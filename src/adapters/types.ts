@@ -57,6 +57,8 @@ export interface Notifier extends Permission {
   cancel: (id: string) => Promise<void>;
   /** Returns the notifications that have not been delivered yet. */
   getScheduled: () => Promise<ScheduledNotification[]>;
+  /** Returns the ids of the notifications that the system still shows. */
+  getDeliveredIds: () => Promise<string[]>;
   /** Reports each tapped notification once, including the tap that launched the app. */
   subscribeToTaps: (listener: (id: string) => void) => Unsubscribe;
 }
@@ -83,6 +85,7 @@ export interface IncomingShares {
 export interface PickedFile {
   name: string;
   byteLength: number;
+  /** Call it once: it deletes the app's copy of the file. */
   readBytes: () => Promise<Uint8Array>;
 }
 
@@ -148,6 +151,8 @@ export interface Adapters {
   files: Files;
   linking: Linking;
   haptics: Haptics;
+  /** Themes what the system draws for the app, such as pickers and share sheets. */
+  setAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   /** False in an Android build with no Google Maps key, where mounting `MapView` crashes. */
   isMapAvailable: boolean;
   MapView: ComponentType<MapViewProps>;

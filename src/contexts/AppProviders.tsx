@@ -3,7 +3,7 @@ import '../i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
@@ -18,7 +18,7 @@ import type { AppStore } from '../store/createAppStore';
 import { useAppSelector } from '../store/hooks';
 import { createNavigationTheme, createPaperTheme } from '../styles/libraryThemes';
 import { darkTheme, lightTheme } from '../styles/theme';
-import { AdaptersContext } from './AdaptersContext';
+import { AdaptersContext, useAdapters } from './AdaptersContext';
 import { OverlayStateProvider } from './OverlayState';
 import { ThemeContext } from './ThemeContext';
 
@@ -68,6 +68,8 @@ function ThemedProviders({
 }: Pick<AppProvidersProps, 'onNavigationReady' | 'children'>) {
   const systemScheme = useColorScheme();
   const appearance = useAppSelector((state) => state.preferences.appearance);
+  const { setAppearance } = useAdapters();
+  useEffect(() => setAppearance(appearance), [appearance, setAppearance]);
   const theme =
     (appearance === 'system' ? systemScheme : appearance) === 'dark' ? darkTheme : lightTheme;
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);

@@ -28,7 +28,8 @@ export const files: Files = {
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, byteLength: file.size, readBytes: () => file.bytes() };
+    const readBytes = () => file.bytes().finally(() => file.delete());
+    return { name: asset.name, byteLength: file.size, readBytes };
   },
   shareFile,
   async shareText(message) {

@@ -20,6 +20,14 @@ test('requests a fix when there is no recent position', async () => {
   expect(await location.getPosition()).toEqual({ lat: 38.9, lon: -77.03 });
 });
 
+test('a fix never opens the system dialog for location services', async () => {
+  mockedLocation.getCurrentPositionAsync.mockResolvedValue(FIX);
+  await location.getPosition();
+  expect(mockedLocation.getCurrentPositionAsync.mock.lastCall[0]).toMatchObject({
+    mayShowUserSettingsDialog: false,
+  });
+});
+
 test('rejects when no fix arrives before the timeout', async () => {
   jest.useFakeTimers();
   mockedLocation.getCurrentPositionAsync.mockReturnValue(new Promise(() => undefined));

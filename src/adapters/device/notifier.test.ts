@@ -45,6 +45,13 @@ test('cancelling also removes a delivered notification', async () => {
   expect(mockedNotifications.dismissNotificationAsync).toHaveBeenCalledWith('plan-1');
 });
 
+test('lists the ids of delivered notifications', async () => {
+  mockedNotifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'plan-1' } },
+  ]);
+  expect(await createNotifier().getDeliveredIds()).toEqual(['plan-1']);
+});
+
 test('reports the tap that launched the app and clears it', () => {
   mockedNotifications.getLastNotificationResponse.mockReturnValue({
     actionIdentifier: Notifications.DEFAULT_ACTION_IDENTIFIER,

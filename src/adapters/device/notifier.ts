@@ -76,6 +76,10 @@ export function createNotifier(): Notifier {
     },
     getScheduled: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(toScheduledNotification),
+    getDeliveredIds: async () =>
+      (await Notifications.getPresentedNotificationsAsync()).map(
+        ({ request }) => request.identifier,
+      ),
     subscribeToTaps,
   };
 }

@@ -84,3 +84,14 @@ it('does not schedule a reminder again after its time', async () => {
   await listReminders();
   expect(notifier.calls).toHaveLength(1);
 });
+
+it('keeps a delivered reminder until the date is reviewed', async () => {
+  const { adapters, dispatch, notifier, listReminders, place, plan } = await createStoreWithPlan();
+  adapters.clock.setNow(new Date(2027, 0, 17));
+  await listReminders();
+  expect(await notifier.getDeliveredIds()).toEqual([plan.id]);
+
+  dispatch(logVisit({ placeId: place.id, date: '2027-01-15', note: '' }, plan.id));
+  await listReminders();
+  expect(await notifier.getDeliveredIds()).toEqual([]);
+});

@@ -28,7 +28,7 @@ function isSameReminder(
   return first.at.getTime() === second?.at.getTime() && first.title === second.title;
 }
 
-/** Makes the scheduled notifications match the unreviewed plans. Calls must not overlap. */
+/** Makes the scheduled and delivered notifications match the unreviewed plans. Calls must not overlap. */
 export function reconcileReminders(describeReminder: DescribeReminder): AppThunk<Promise<void>> {
   return async (dispatch, getState, { adapters: { notifier, clock } }) => {
     const permission = await notifier.getPermission();
@@ -37,6 +37,7 @@ export function reconcileReminders(describeReminder: DescribeReminder): AppThunk
       (await notifier.getScheduled()).map((reminder) => [reminder.id, reminder]),
     );
 
+    const deliveredIds = await notifier.getDeliveredIds();
     const state = getState();
     function createReminder(plan: DatePlan): ScheduledNotification {
       const [place] = plan.placeIds.length === 1 ? selectPlanPlaces(state, plan) : [];
@@ -57,6 +58,9 @@ export function reconcileReminders(describeReminder: DescribeReminder): AppThunk
       )
       .slice(0, MAX_REMINDER_COUNT);
 
+    for (const id of deliveredIds) {
+      if (!reminders.some((reminder) => reminder.id === id)) await notifier.cancel(id);
+    }
     for (const id of scheduledById.keys()) {
       if (!expected.some((reminder) => reminder.id === id)) await notifier.cancel(id);
     }
