@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import { postLogout } from '../src/api/account';
 import { enqueueLink } from '../src/store/importQueue/importQueueThunks';
-import { updatePlace } from '../src/store/places/placeThunks';
+import { deletePlaces, updatePlace } from '../src/store/places/placeThunks';
 import { selectPartner, selectSyncStatus } from '../src/store/session/sessionSelectors';
 import {
   countDeviceOnlyRecords,
@@ -62,6 +62,19 @@ describe('signing in and out', () => {
     await phone.signIn(createEmail());
     await phone.sync();
     expect(await listServerChanges(phone)).toMatchObject([{ id: place.id }]);
+  });
+
+  it("deletes nothing in the account that the phone's places are added to", async () => {
+    const phone = await createSignedInDevice(server);
+    const place = addPlace(phone);
+    await phone.sync();
+    await phone.dispatch(signOut());
+    await phone.signIn(createEmail());
+    phone.dispatch(deletePlaces([place.id]));
+    await phone.dispatch(signOut());
+    await phone.signIn(phone.email);
+    await phone.sync();
+    expect(phone.getPlace(place.id)).toEqual(place);
   });
 
   it("drops the partner's places at sign-out and receives them again at sign-in", async () => {

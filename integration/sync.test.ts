@@ -15,6 +15,7 @@ import {
   syncInOrder,
 } from './support/device';
 import { connectToRealServer, startFakeServer } from './support/servers';
+import { createTripWithStop } from './support/simulation';
 
 const DAY_MS = 86_400_000;
 const server = connectToRealServer();
@@ -121,6 +122,16 @@ it('never mentions a place that was private from the start', async () => {
   phone.dispatch(deletePlaces([placeId]));
   await phone.sync();
   expect(await listServerChanges(phone)).toEqual([]);
+});
+
+it('leaves no detail of a deleted private place in a trip', async () => {
+  const phone = await createSignedInDevice(server);
+  const place = addPlace(phone);
+  const trip = createTripWithStop(place);
+  phone.dispatch(commitChanges([createUpsert('trip', trip)]));
+  phone.dispatch(updatePlace(place.id, { isPrivate: true }));
+  phone.dispatch(deletePlaces([place.id]));
+  expect(phone.getState().atlas.trip.get(trip.id).days[0].stops).toMatchObject([{ venue: null }]);
 });
 
 it("makes the other device's copy private, despite its later edit", async () => {

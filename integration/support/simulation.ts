@@ -25,7 +25,7 @@ export function listPrivatePlaces(device) {
   return [...device.getState().atlas.place.values()].filter((place) => place.isPrivate);
 }
 
-function createTripWithStop({ id: placeId, name, lat, lon }) {
+export function createTripWithStop({ id: placeId, name, lat, lon }) {
   const stop = {
     id: randomUUID(),
     kind: 'lunch',

@@ -105,7 +105,9 @@ export function createOutboxRepository(database: AppDatabase) {
       database.run(sql`insert into ${outbox} (type, id) select 'place', id from (${source})`);
     },
 
+    /** Replaces the outbox with one row for each stored record. */
     enqueueAll(): void {
+      database.delete(outbox).run();
       enqueueWhere(undefined);
     },
 

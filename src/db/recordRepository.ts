@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, sql, type SQL } from 'drizzle-orm';
 
 import type {
   RecordByType,
@@ -107,6 +107,8 @@ export function createRecordRepository(database: AppDatabase) {
       return database.select().from(records).all().map(parseRecordRow);
     },
 
+    loadTrips: () => loadRecordMap('trip'),
+
     findRecord(type: RecordType, id: string): DeviceRecord | undefined {
       const row = selectRecord.get({ type, id });
       return row && parseRecordRow(row);
@@ -118,6 +120,14 @@ export function createRecordRepository(database: AppDatabase) {
         sql`insert into ${records} (type, id, data, updated_at, visibility_version, is_private, has_local_notes)
           select 'place', id, data, ${updatedAt}, 0, json_extract(data, '$.isPrivate'), 1 from (${source})`,
       );
+    },
+
+    /** Keeps those of private places, which still hold back their dependent records. */
+    deletePublicTombstones(): void {
+      database
+        .delete(records)
+        .where(and(isNull(records.data), not(records.isPrivate)))
+        .run();
     },
 
     saveRecord(stored: DeviceRecord): void {

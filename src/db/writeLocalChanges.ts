@@ -1,6 +1,8 @@
 import type { SQL } from 'drizzle-orm';
 
+import type { Place } from '../domain/model/place';
 import type { LocalChange, RecordChange } from '../domain/model/records';
+import { applyPlacePrivacy, listStops } from '../domain/trips/stops';
 import type { DeviceRecord } from './recordRepository';
 import type { Repositories } from './repositories';
 
@@ -44,6 +46,23 @@ function getNextPlace(
 }
 
 /**
+ * Removes the details of newly private places from trips, so that none outlives the place's deletion.
+ * The trips keep their versions, because the server does the same when it receives the retractions.
+ */
+function redactTrips(records: Repositories['records'], privatePlaces: Map<string, Place>) {
+  if (privatePlaces.size === 0) return [];
+  return [...records.loadTrips().values()]
+    .filter((trip) => listStops(trip).some(({ placeId }) => placeId && privatePlaces.has(placeId)))
+    .flatMap((trip): RecordChange[] => {
+      const stored = records.findRecord('trip', trip.id);
+      if (stored?.type !== 'trip') return [];
+      const redacted = { ...stored, record: applyPlacePrivacy(trip, privatePlaces) };
+      records.saveRecord(redacted);
+      return [redacted];
+    });
+}
+
+/**
  * Writes each change with its outbox row and returns the changes as stored. The caller provides the
  * transaction. `deviceTime` is in epoch milliseconds.
  */
@@ -53,8 +72,9 @@ export function writeLocalChanges(
   deviceTime: number,
 ): RecordChange[] {
   const now = deviceTime + syncState.getState().clockOffsetMs;
+  const newPrivatePlaces = new Map<string, Place>();
 
-  return changes.map((change) => {
+  const storedChanges = changes.map((change) => {
     const previous = records.findRecord(change.type, change.id);
     const updatedAt = getNextUpdatedAt(change, previous, now);
     const next: DeviceRecord =
@@ -67,8 +87,11 @@ export function writeLocalChanges(
     if (!isEditOfPrivatePlace) outbox.enqueue(next.type, next.id);
     // A retraction erased the place's dependent records on the server.
     if (previous?.isPrivate && !next.isPrivate) outbox.enqueueDependents(next.id);
+    if (next.type === 'place' && next.record?.isPrivate && !isEditOfPrivatePlace)
+      newPrivatePlaces.set(next.id, next.record);
     return next;
   });
+  return [...storedChanges, ...redactTrips(records, newPrivatePlaces)];
 }
 
 /**

@@ -36,8 +36,12 @@ export function completeSignIn({ token, account }: VerifiedSignIn): AppThunk<Pro
     // The token is saved last, so that a crash never pairs it with another account's cursor.
     await tokenStore.removeToken();
     repositories.runTransaction(() => {
-      if (repositories.syncState.getState().account?.id !== account.id)
+      const previousAccount = repositories.syncState.getState().account;
+      if (previousAccount?.id !== account.id) {
+        // Two accounts can hold the same ids, and a deletion in one must not reach the other.
+        if (previousAccount) repositories.records.deletePublicTombstones();
         resetSyncProgress(repositories);
+      }
       repositories.syncState.updateState({ account });
     });
     await tokenStore.saveToken(token);
