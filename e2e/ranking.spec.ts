@@ -212,3 +212,13 @@ test('shares the ten best places that are not private as an image', async ({ pag
   await pressButton(page, 'Share image');
   expect((await download).suggestedFilename()).toBe('pinfolio-top-dining.png');
 });
+
+test('a shared link closes an unfinished comparison', async ({ page, device }) => {
+  await openRankings(device, createPlaces(['A']), createPlaces(['B']));
+  await pressButton(page, 'Rank B');
+  await device.callControl('shareText', 'geo:38.9,-77.03');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Rank B' })).toBeVisible();
+  await expect(page.getByText('Which was better?')).toBeHidden();
+});

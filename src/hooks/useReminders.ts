@@ -12,6 +12,7 @@ import {
 import { reconcileReminders } from '../store/dates/reminderThunks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { RootState } from '../store/types';
+import { useCloseNativeModal } from './useCloseNativeModal';
 import { useGuardedAction } from './useGuardedAction';
 
 /** Everything that decides which reminders exist and what they say. */
@@ -30,6 +31,7 @@ export function useReminders(): void {
   const { notifier, appState } = useAdapters();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const closeNativeModal = useCloseNativeModal();
   const runAction = useGuardedAction();
   const inputs = useAppSelector(selectReminderInputs, shallowEqual);
   const latestRun = useRef<Promise<unknown>>(Promise.resolve());
@@ -49,7 +51,10 @@ export function useReminders(): void {
   useEffect(() => appState.subscribe(reconcile), [appState, reconcile]);
   useEffect(
     () =>
-      notifier.subscribeToTaps((datePlanId) => navigation.navigate('DateReview', { datePlanId })),
-    [navigation, notifier],
+      notifier.subscribeToTaps((datePlanId) => {
+        closeNativeModal();
+        navigation.navigate('DateReview', { datePlanId });
+      }),
+    [closeNativeModal, navigation, notifier],
   );
 }
