@@ -68,7 +68,7 @@ export interface Clipboard {
   hasLink: () => Promise<boolean>;
   /** Prompts on iOS. Resolves to an empty string when the user refuses. */
   readText: () => Promise<string>;
-  /** Reports changes made while the app is in the foreground. */
+  /** Reports possible changes while the app is in the foreground. */
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
@@ -126,6 +126,8 @@ export interface DatePickerProps {
   accentColor: string;
   isDark: boolean;
   onSelect: (date: Date) => void;
+  /** Called instead of `onSelect` while the user turns the month and year wheels of iOS. */
+  onMonthChange: (date: Date) => void;
   onDismiss: () => void;
 }
 

@@ -51,6 +51,7 @@ export function DateField({
             setIsPicking(false);
             onChange(formatCalendarDate(date));
           }}
+          onMonthChange={(date) => onChange(formatCalendarDate(date))}
           onDismiss={() => setIsPicking(false)}
         />
       )}

@@ -36,7 +36,10 @@ export function DatePicker(props: DatePickerProps) {
       accessibilityLabel={props.accessibilityLabel}
       accentColor={props.accentColor}
       themeVariant={props.isDark ? 'dark' : 'light'}
-      onValueChange={(_event, date) => props.onSelect(date)}
+      // The event does not name its source, but the wheels keep the day of the month.
+      onValueChange={(_event, date) =>
+        date.getDate() === props.value.getDate() ? props.onMonthChange(date) : props.onSelect(date)
+      }
     />
   );
 }
