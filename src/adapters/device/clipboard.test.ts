@@ -1,5 +1,5 @@
 import * as ExpoClipboard from 'expo-clipboard';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { clipboard } from './clipboard';
 
@@ -26,4 +26,11 @@ test('iOS reads a URL that has no string form', async () => {
   mockedClipboard.getUrlAsync.mockResolvedValue('https://maps.apple/p/a');
 
   expect(await clipboard.readText()).toBe('https://maps.apple/p/a');
+});
+
+test('a subscriber is called when the window gains focus', () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  const listener = jest.fn();
+  clipboard.subscribe(listener);
+  expect(addEventListener).toHaveBeenCalledWith('focus', listener);
 });

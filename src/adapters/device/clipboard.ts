@@ -1,5 +1,5 @@
 import * as ExpoClipboard from 'expo-clipboard';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { Clipboard } from '../types';
 
@@ -12,7 +12,11 @@ export const clipboard: Clipboard = {
     return isUrlOnly ? ((await ExpoClipboard.getUrlAsync()) ?? '') : ExpoClipboard.getStringAsync();
   },
   subscribe(listener) {
-    const subscription = ExpoClipboard.addClipboardListener(() => listener());
-    return () => subscription.remove();
+    const subscriptions = [
+      ExpoClipboard.addClipboardListener(() => listener()),
+      // Android hides the clipboard until the window has focus, which follows the foreground event.
+      AppState.addEventListener('focus', listener),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };
