@@ -110,7 +110,7 @@ export function SwitchRow({
         <RowContent {...contentProps} />
       </Pressable>
       <Switch
-        aria-label={contentProps.label}
+        accessibilityLabel={contentProps.label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}

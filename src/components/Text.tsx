@@ -2,14 +2,13 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { useTheme } from '../contexts/ThemeContext';
 import type { ColorName } from '../styles/colors';
-import { typography, type TextVariant } from '../styles/tokens';
-
-const MAX_FONT_SCALE = 2;
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../styles/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
+  'aria-live'?: 'polite';
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
@@ -17,6 +16,8 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike `View`, the native `Text` does not translate `aria-live`.
+      accessibilityLiveRegion={props['aria-live']}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

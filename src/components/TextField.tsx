@@ -9,7 +9,7 @@ import { TextInput, type StyleProp, type TextInputProps, type TextStyle } from '
 
 import { useTheme } from '../contexts/ThemeContext';
 import { createThemedStyles } from '../hooks/createThemedStyles';
-import { spacing, typography } from '../styles/tokens';
+import { MAX_FONT_SCALE, spacing, typography } from '../styles/tokens';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -35,6 +35,7 @@ export function TextField({
     <Field label={label} error={error} hint={hint} style={style}>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -6,6 +6,8 @@ export const radius = { tile: 14, button: 16, card: 20, sheet: 28, pill: 999 } a
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const MAX_FONT_SCALE = 2;
+
 /** Font scale limit for text inside a shape of fixed size. */
 export const COMPACT_FONT_SCALE = 1.3;
 

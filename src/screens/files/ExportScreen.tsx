@@ -56,7 +56,7 @@ export function ExportScreen({ navigation }: StackScreenProps<'Export'>) {
       description={t(`export.formats.${format}.description`)}
       trailing={
         format === pendingKind ? (
-          <ActivityIndicator aria-label={t('export.preparing')} color={colors.primary} />
+          <ActivityIndicator accessibilityLabel={t('export.preparing')} color={colors.primary} />
         ) : (
           <Icon name="share-outline" color="primary" />
         )
