@@ -8,8 +8,8 @@ export interface MapLink {
 }
 
 const LINK_PATTERN =
-  /(?:https?:\/\/|\bgeo:|\b(?:www\.|maps\.|goo\.gl|g\.co|share\.google))[^\s<>]+/gi;
-const TRAILING_PUNCTUATION = `.,;:!?'"’”»]}…。、`;
+  /(?:https?:\/\/|\bgeo:|\b(?:www\.|maps\.|goo\.gl|g\.co|share\.google)|(?:^|(?<=\s))google\.)[^\s<>]+/gi;
+const TRAILING_PUNCTUATION = `.,;:!?'"’”»]}*…。、）\u200b`;
 const GOOGLE_HOST = /^(?:(www|maps|consent)\.)?google\.(?:com|cat|(?:com?\.)?[a-z]{2})$/;
 const SHORT_LINK_PATHS = new Map([
   ['maps.app.goo.gl', /^\/./],
@@ -33,6 +33,8 @@ function trimLink(link: string): string {
 
 function classifyGoogleUrl(url: URL, subdomain: string | undefined): MapLink | null {
   if (subdomain === 'consent') return classifyLink(getParameter(url, 'continue') ?? '');
+  // Gmail and Google Docs wrap each link in a redirect.
+  if (url.pathname === '/url') return classifyLink(getParameter(url, 'q', 'url') ?? '');
   // The second hop of a share.google link: its `q` is a token, not a name.
   if (url.pathname === '/share.google') return { kind: 'short', url };
   const isMapsPage = subdomain === 'maps' || /^\/maps(\/|$)/.test(url.pathname);
@@ -55,10 +57,10 @@ function classifyLink(link: string): MapLink | null {
   return googleHost ? classifyGoogleUrl(url, googleHost[1]) : null;
 }
 
-/** Returns the first map link in `text`, unwrapped from a consent page or a dynamic link. */
+/** Returns the first map link in `text`, unwrapped from a redirect or a consent page. */
 export function findMapLink(text: string): MapLink | null {
   for (const [candidate] of text.matchAll(LINK_PATTERN)) {
-    const link = classifyLink(trimLink(candidate));
+    const link = classifyLink(trimLink(candidate.replaceAll('&amp;', '&')));
     if (link) return link;
   }
   return null;

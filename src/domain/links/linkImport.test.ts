@@ -24,6 +24,17 @@ describe('createLinkImport', () => {
     });
   });
 
+  test.each([
+    'https://maps.apple.com/place?address=12%20Mare%20St,%20London&name=Dishoom&place-id=I1',
+    'https://maps.apple.com/?address=12%20Mare%20St,%20London&ll=51.5,-0.1&q=Dishoom',
+    'https://www.google.com/maps/place/Dishoom,+12+Mare+St,+London/data=!3d51.5!4d-0.1',
+  ])('separates the name and the address of %s', (url) => {
+    expect(createLinkImport(url).draft).toMatchObject({
+      name: 'Dishoom',
+      address: '12 Mare St, London',
+    });
+  });
+
   test('starts at the estimate of a feature ID, labelled approximate', () => {
     const url = 'https://maps.google.com/?q=Park+Güell&ftid=0x12a4a2ae52d441ab:0x899a0ba01aaace58';
     expect(createLinkImport(url).draft).toMatchObject({

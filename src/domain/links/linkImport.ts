@@ -3,9 +3,10 @@ import { createPlaceFields, MAX_SOURCE_URL_LENGTH } from '../model/place';
 import { createDraftAt } from '../places/createDraft';
 import type { PlaceDraft } from '../places/placeDraft';
 import { suggestCategory } from '../places/suggestCategory';
+import { findAppleVenue } from './appleLink';
 import { getApproximateLocation } from './featureId';
-import { findMapLink } from './findMapLink';
-import { parseMapLink } from './parseMapLink';
+import { findMapLink, type MapLink } from './findMapLink';
+import { parseMapLink, type ParsedMapLink } from './parseMapLink';
 
 const LINK_PATTERN = /https?:\/\/|geo:/i;
 
@@ -31,6 +32,18 @@ function splitQuery(query: string) {
   return { name, address: addressParts.join(', ') || null };
 }
 
+/** Google appends the address to some pins' names. Without a number, a comma is part of the name. */
+function splitPinName(pinName: string) {
+  return /,.*\d/.test(pinName) ? splitQuery(pinName) : { name: pinName, address: null };
+}
+
+function readLinkLabel(link: MapLink | null, target: ParsedMapLink) {
+  const appleVenue = link?.kind === 'apple' && findAppleVenue(link.url);
+  if (appleVenue) return appleVenue;
+  if (target.type === 'query') return splitQuery(target.query);
+  return target.type === 'coordinates' && target.name ? splitPinName(target.name) : null;
+}
+
 /** Returns a draft at the estimate in `sourceUrl`, labelled approximate, or with no location. */
 export function createUnlocatedDraft(fields: Partial<PlaceDraft>): PlaceDraft {
   const estimate = fields.sourceUrl ? getApproximateLocation(fields.sourceUrl) : null;
@@ -42,29 +55,26 @@ export function createUnlocatedDraft(fields: Partial<PlaceDraft>): PlaceDraft {
   return { ...createPlaceFields({ lat: 0, lon: 0, ...fields }), lat: undefined, lon: undefined };
 }
 
+/** Returns the text to geocode. A row without a name is named after its address. */
 export function createQuery({ name, address }: Pick<PlaceDraft, 'name' | 'address'>): string {
-  return [name, address].filter(Boolean).join(', ');
+  return [...new Set([name, address])].filter(Boolean).join(', ');
 }
 
 /** Builds a draft from bundled data alone. `expandedUrl` is the target of a short link. */
 export function createLinkImport(sharedText: string, expandedUrl?: string | null): ImportSource {
   const linkText = expandedUrl ?? sharedText;
   const target = parseMapLink(linkText);
-  const url = findMapLink(linkText)?.url.href;
-  const sourceUrl = url && url.length <= MAX_SOURCE_URL_LENGTH ? url : null;
-  const label = readSharedLabel(sharedText);
-
-  if (target.type === 'coordinates') {
-    const name = target.name ?? label.name;
-    const fields = { name, address: label.address, category: suggestCategory(name), sourceUrl };
-    return { draft: { ...createDraftAt(target), ...fields }, query: null };
-  }
-  const { name, address } = target.type === 'query' ? splitQuery(target.query) : label;
-  const draft = createUnlocatedDraft({
+  const link = findMapLink(linkText);
+  const sharedLabel = readSharedLabel(sharedText);
+  const { name, address } = readLinkLabel(link, target) ?? sharedLabel;
+  const fields = {
     name,
-    address: address ?? label.address,
+    address: address ?? sharedLabel.address,
     category: suggestCategory(name),
-    sourceUrl,
-  });
-  return { draft, query: createQuery(draft) || null };
+    sourceUrl: link && link.url.href.length <= MAX_SOURCE_URL_LENGTH ? link.url.href : null,
+  };
+
+  if (target.type === 'coordinates')
+    return { draft: { ...createDraftAt(target), ...fields }, query: null };
+  return { draft: createUnlocatedDraft(fields), query: createQuery(fields) || null };
 }

@@ -5,6 +5,11 @@ import { createCoordinatesTarget, type ParsedMapLink } from './linkTarget';
 
 const DECIMAL = String.raw`([+-]?\d+(?:\.\d+)?)`;
 const DECIMAL_PAIR = new RegExp(String.raw`^${DECIMAL}\s*,\s*${DECIMAL}$`);
+/** Without a comma, only fractions tell a position from a street number and a postcode. */
+const SPACED_PAIR = /^([+-]?\d+\.\d+)\s+([+-]?\d+\.\d+)$/;
+/** `position(label)` and the older `label@position`. */
+const LABEL_SUFFIX_PATTERN = /^([^(]*)\((.*)\)$/;
+const LABEL_PREFIX_PATTERN = /^([^@]*)@([^@]*)$/;
 
 const UNSIGNED = String.raw`(\d{1,3}(?:\.\d+)?)`;
 const ANGLE = String.raw`${UNSIGNED}\s*[°º]\s*(?:${UNSIGNED}\s*['′’]\s*)?(?:${UNSIGNED}\s*(?:["″”]|'')\s*)?`;
@@ -41,14 +46,21 @@ function parsePlusCode(text: string): Coordinates | null {
 
 /** Parses a decimal pair, a DMS pair or a full plus code. The range is not checked. */
 export function parseCoordinateText(text: string): Coordinates | null {
-  const match = DECIMAL_PAIR.exec(text);
+  const match = DECIMAL_PAIR.exec(text) ?? SPACED_PAIR.exec(text);
   if (match) return { lat: Number(match[1]), lon: Number(match[2]) };
   return parseDmsPair(text) ?? parsePlusCode(text);
 }
 
-/** Parses coordinates with an optional `loc:` prefix and `(label)` suffix, or else search text. */
+function splitLabel(text: string): { position: string; label?: string } {
+  const suffixed = LABEL_SUFFIX_PATTERN.exec(text);
+  if (suffixed) return { position: suffixed[1] ?? '', label: suffixed[2] };
+  const [, label, position = text] = LABEL_PREFIX_PATTERN.exec(text) ?? [];
+  return { position, label };
+}
+
+/** Parses coordinates with an optional `loc:` prefix and label, or else search text. */
 export function parseLocationText(text: string): ParsedMapLink {
-  const [, position = text, label] = /^([^(]*)\((.*)\)$/.exec(text) ?? [];
+  const { position, label } = splitLabel(text);
   const coordinates = parseCoordinateText(position.replace(/^loc:/i, '').trim());
   if (!coordinates) return { type: 'query', query: text };
   return createCoordinatesTarget(coordinates, label?.trim() || null);

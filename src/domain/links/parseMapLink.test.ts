@@ -19,6 +19,24 @@ test.each(cases)('parses $kind ($id)', ({ input, expected }) => {
 });
 
 test.each([
+  ['https://maps.google.com/maps?z=12&q=loc:38.94+-78.3', null],
+  ['https://maps.google.com/maps?q=Cabin@38.94,-78.3', 'Cabin'],
+  ['https://www.google.com/maps?hl=en&amp;q=38.94,-78.3', null],
+  ['google.com/maps/place/Cabin/@38.94,-78.3,17z', 'Cabin'],
+  ['https://www.google.com/url?q=https://maps.google.com/?q%3D38.94,-78.3&sa=D', null],
+  ['(38.94, -78.3)', null],
+])('reads the coordinates of %s', (input, name) => {
+  expect(parseMapLink(input)).toEqual({ type: 'coordinates', lat: 38.94, lon: -78.3, name });
+});
+
+test.each(['http://goo.gl/maps/a1', '*https://goo.gl/maps/a1*', '（https://goo.gl/maps/a1）'])(
+  'reads the short link in %s',
+  (input) => {
+    expect(parseMapLink(input)).toEqual({ type: 'short_link', url: 'https://goo.gl/maps/a1' });
+  },
+);
+
+test.each([
   ['a web search', 'https://www.google.com/search?q=weather', { type: 'unreadable' }],
   [
     'a place_id query',

@@ -19,7 +19,8 @@ export function parseMapLink(text: string): ParsedMapLink {
   const link = findMapLink(text);
   if (link) return parseFoundLink(link);
 
-  const coordinates = parseCoordinateText(text.trim());
+  // Google Maps copies the coordinates of a dropped pin in parentheses.
+  const coordinates = parseCoordinateText(text.trim().replace(/^\((.*)\)$/, '$1'));
   return coordinates ? createCoordinatesTarget(coordinates, null) : UNREADABLE;
 }
 
@@ -32,6 +33,7 @@ export function parseFoundLink(link: MapLink): ParsedMapLink {
     case 'geo':
       return parseGeoUri(link.url);
     case 'short':
-      return { type: 'short_link', url: link.url.href };
+      // The server expands only HTTPS links.
+      return { type: 'short_link', url: link.url.href.replace(/^http:/, 'https:') };
   }
 }
