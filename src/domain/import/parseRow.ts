@@ -10,9 +10,11 @@ import {
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
 } from '../model/place';
+import { toSingleLine } from '../text/toSingleLine';
+import { truncateText } from '../text/truncateText';
 import type { RowValues } from './columns';
 import type { ParsedPlace, SkipReason } from './parsedPlace';
-import { isNullIsland, readCoordinates, readLocationAddress } from './rowCoordinates';
+import { isLinkText, isNullIsland, readAddress, readCoordinates } from './rowCoordinates';
 import { readStatedFields } from './statedFields';
 import { parseTagList } from './tagList';
 
@@ -27,6 +29,8 @@ export interface SourceRow {
   values: RowValues;
   /** The list, layer or group that holds the row. */
   listName?: string;
+  /** True in a user's own table, where a row whose link is not a map link is still a place. */
+  allowsWebsiteLink?: boolean;
   /** Set when the format already rules the row out. */
   skipReason?: SkipReason;
 }
@@ -37,14 +41,9 @@ interface LinkDetails {
   name: string | null;
 }
 
-/** Cuts `text` without splitting a surrogate pair. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
-}
-
-function toSingleLine(text: string): string {
-  return text.replace(/\p{Cc}+/gu, ' ').trim();
+/** People also paste a map link into the column for the location. */
+function findUrl({ url, location, coordinates, address }: RowValues): string | undefined {
+  return url ?? [location, coordinates, address].find((cell) => cell && isLinkText(cell));
 }
 
 /** Returns null when `url` is not a map link. */
@@ -86,14 +85,15 @@ export function parseRow(row: SourceRow): ParsedPlace | SkipReason {
   const rowCoordinates = readCoordinates(values);
   if (typeof rowCoordinates === 'string') return rowCoordinates;
 
-  const url = values.url ?? values.location?.match(/^https?:.*/i)?.[0];
+  const url = findUrl(values);
   const link = url ? readLink(url, values.name !== undefined) : null;
   const coordinates = rowCoordinates ?? link?.coordinates;
-  const address = values.address ?? readLocationAddress(values) ?? null;
+  const address = readAddress(values);
   const name = toSingleLine(values.name ?? link?.name ?? '') || null;
   const approximateLocation = !coordinates && link && url ? getApproximateLocation(url) : null;
 
-  if (!coordinates && !address && !values.city && url && !link) return 'notAPlace';
+  const isWebPage = url && !link && !row.allowsWebsiteLink;
+  if (isWebPage && !coordinates && !address && !values.city) return 'notAPlace';
   if (!coordinates && !address && !name && !approximateLocation) return 'unidentified';
 
   const statedFields = readStatedFields(values);

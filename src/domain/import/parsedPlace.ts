@@ -40,6 +40,7 @@ export type SkipReason =
   | 'unidentified'
   | 'invalidCoordinates'
   | 'extraCells'
+  | 'summaryRow'
   | 'notesTooLong'
   | 'addressTooLong'
   | 'tooManyTags';

@@ -1,6 +1,7 @@
 import type { Coordinates } from '../geo/coordinates';
 import {
   createPlaceFields,
+  MAX_ADDRESS_LENGTH,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_TAG_COUNT,
@@ -9,8 +10,10 @@ import {
 import { DuplicateIndex, type PlaceIdentity } from '../places/DuplicateIndex';
 import { suggestCategory } from '../places/suggestCategory';
 import { mapInBatches, type Task } from '../task';
+import { containsWords } from '../text/containsWords';
+import { toSingleLine } from '../text/toSingleLine';
+import { truncateText } from '../text/truncateText';
 import type { ParsedPlace, ParsedPlaceFile, SkippedRow } from './parsedPlace';
-import { truncateText } from './parseRow';
 import type { UnlocatedPlaceFields } from './queuedImport';
 
 const NAME_DECIMAL_COUNT = 4;
@@ -45,15 +48,26 @@ function getLocation({ lat, lon, approximateLocation }: ParsedPlace): Coordinate
 }
 
 function getFallbackName(address: string | null, location: Coordinates | null): string {
-  if (address || !location) return truncateText(address ?? '', MAX_NAME_LENGTH);
+  if (address || !location) {
+    const text = address ?? '';
+    return truncateText(toSingleLine(text) || text, MAX_NAME_LENGTH);
+  }
   return `${location.lat.toFixed(NAME_DECIMAL_COUNT)}, ${location.lon.toFixed(NAME_DECIMAL_COUNT)}`;
+}
+
+/** Adds the city and country columns, without which geocoding could pick another town's street. */
+function getFullAddress({ address, statedFields: { city, country } }: ParsedPlace): string | null {
+  const missingParts = [city, country].filter(
+    (part) => part && !containsWords(address ?? '', part),
+  );
+  const fullAddress = [address, ...missingParts].filter(Boolean).join(', ');
+  return truncateText(fullAddress, MAX_ADDRESS_LENGTH) || null;
 }
 
 function createRow(place: ParsedPlace): PlannedRow {
   const { statedFields, tags, categoryHint } = place;
   const location = getLocation(place);
   const name = place.name ?? getFallbackName(place.address, location);
-  const locality = [statedFields.city, statedFields.country].filter(Boolean).join(', ');
   const category =
     statedFields.category ??
     (categoryHint ? suggestCategory(categoryHint, [name, ...tags]) : suggestCategory(name, tags));
@@ -62,8 +76,7 @@ function createRow(place: ParsedPlace): PlannedRow {
     name,
     lat: location?.lat ?? null,
     lon: location?.lon ?? null,
-    // Without coordinates, only the city tells two branches of a chain apart.
-    address: place.address ?? (location ? null : locality || null),
+    address: location ? place.address : getFullAddress(place),
     category,
     notes: place.notes ?? '',
     tags,

@@ -1,4 +1,5 @@
-import type { PlaceFields } from '../model/place';
+import { MAX_ADDRESS_LENGTH, type PlaceFields } from '../model/place';
+import { truncateText } from '../text/truncateText';
 
 /** A geocoding result that the user can confirm. */
 export type LocationCandidate = Pick<
@@ -54,6 +55,7 @@ export function applyCandidate<Fields extends UnlocatedPlaceFields>(
   fields: Fields,
   candidate: LocationCandidate,
 ): Fields & PlaceFields {
+  const address = fields.address ?? candidate.address;
   return {
     ...fields,
     lat: candidate.lat,
@@ -62,7 +64,7 @@ export function applyCandidate<Fields extends UnlocatedPlaceFields>(
     country: candidate.country,
     countryCode: candidate.countryCode,
     externalId: candidate.externalId,
-    address: fields.address ?? candidate.address,
+    address: address && truncateText(address, MAX_ADDRESS_LENGTH),
     category: fields.category === 'Other' ? candidate.category : fields.category,
     isApproximate: false,
   };

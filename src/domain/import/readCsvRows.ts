@@ -1,66 +1,24 @@
 import Papa from 'papaparse';
 
 import { mapInBatches, type Task } from '../task';
-import { findColumns, readCells, type Column } from './columns';
+import { normalizeText } from '../text/normalizeText';
+import { readCells, type RowValues } from './columns';
+import { findCsvHeader, type CsvHeader } from './csvHeader';
 import { unescapeFormula } from './formulaEscape';
 import { ImportError } from './ImportError';
 import { MAX_ROW_COUNT } from './limits';
 import type { SourceRow } from './parseRow';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_ROW_COUNT = 30;
-const MAX_HEADER_TEXT_LENGTH = 64 * 1024;
-const IDENTIFYING_COLUMNS: Column[] = ['name', 'address', 'lat', 'coordinates', 'location', 'url'];
-
-interface Header {
-  delimiter: string;
-  rowIndex: number;
-  cells: string[];
-  columns: Map<Column, number>;
-}
-
-/** Google translates a list's headers into every language, but keeps their order and "URL". */
-function isGoogleListHeader(cells: string[], columns: Map<Column, number>): boolean {
-  const hasOtherLocation = IDENTIFYING_COLUMNS.some(
-    (column) => column !== 'name' && column !== 'url' && columns.has(column),
-  );
-  return /\burl\b/i.test(cells[2] ?? '') && !hasOtherLocation;
-}
-
-function findHeaderColumns(cells: string[]): Map<Column, number> {
-  const columns = findColumns(cells);
-  if (!isGoogleListHeader(cells, columns)) return columns;
-  const usedIndexes = new Set(columns.values());
-  (['name', 'notes', 'url'] as const).forEach((column, index) => {
-    if (!columns.has(column) && !usedIndexes.has(index)) columns.set(column, index);
-  });
-  return columns;
-}
-
-/** Returns the row and delimiter that give the most recognised columns, so title rows are skipped. */
-function findHeader(text: string): Header | undefined {
-  const head = text.slice(0, MAX_HEADER_TEXT_LENGTH);
-  return DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(head, {
-      delimiter,
-      newline: '\n',
-      preview: MAX_HEADER_ROW_COUNT,
-    }).data.map((cells, rowIndex) => ({
-      delimiter,
-      rowIndex,
-      cells,
-      columns: findHeaderColumns(cells),
-    })),
-  )
-    .filter(({ columns }) => IDENTIFYING_COLUMNS.some((column) => columns.has(column)))
-    .sort((first, second) => second.columns.size - first.columns.size)[0];
-}
+const SUMMARY_LABEL_PATTERN =
+  /^((grand |sub ?)?totals?|sum|count|average|summe|gesamt|suma|somme|totale|totaal|итого|合計)( (places|cost|count|visited|\d+( \p{L}+)?))?$/u;
+/** Longer text is no such label, and is not worth normalizing. */
+const MAX_SUMMARY_LABEL_LENGTH = 24;
 
 function hasText(cell: string): boolean {
   return cell.trim() !== '';
 }
 
-function splitRows(fileName: string, text: string, header: Header) {
+function splitRows(fileName: string, text: string, header: CsvHeader) {
   const rows: { rowIndex: number; cells: string[] }[] = [];
   let rowIndex = -1;
   Papa.parse<string[]>(text, {
@@ -79,18 +37,32 @@ function splitRows(fileName: string, text: string, header: Header) {
   return rows;
 }
 
+/** True for a row such as "Total". A place of that name has a location. */
+function isSummaryRow(cells: string[], values: RowValues): boolean {
+  const { lat = '', coordinates, url, address = '', location = '', city = '' } = values;
+  if (/[.,]\d/.test(lat) || coordinates || url || /\p{L}/u.test(address + location + city))
+    return false;
+  const label = cells.find(hasText) ?? '';
+  return (
+    label.length <= MAX_SUMMARY_LABEL_LENGTH && SUMMARY_LABEL_PATTERN.test(normalizeText(label))
+  );
+}
+
+function findSkipReason(cells: string[], values: RowValues, header: CsvHeader) {
+  if (isSummaryRow(cells, values)) return 'summaryRow';
+  // An unquoted delimiter has shifted the cells, so any of them may be in the wrong column.
+  return cells.slice(header.cells.length).some(hasText) ? 'extraCells' : undefined;
+}
+
 export function* readCsvRows(fileName: string, text: string): Task<SourceRow[]> {
-  const header = findHeader(text);
+  const header = findCsvHeader(text);
   if (!header) throw new ImportError('missingColumns', fileName);
-  const { columns } = header;
-  const isGoogleList = isGoogleListHeader(header.cells, columns);
+  const { columns, isGoogleList } = header;
   const listName = isGoogleList ? fileName.replace(/^.*\/|\.[^.]*$/g, '').trim() : undefined;
 
-  return yield* mapInBatches(splitRows(fileName, text, header), ({ rowIndex, cells }) => ({
-    rowIndex,
-    values: readCells(columns, cells.map(unescapeFormula)),
-    listName,
-    // An unquoted delimiter has shifted the cells, so any of them may be in the wrong column.
-    skipReason: cells.slice(header.cells.length).some(hasText) ? 'extraCells' : undefined,
-  }));
+  return yield* mapInBatches(splitRows(fileName, text, header), ({ rowIndex, cells }) => {
+    const values = readCells(columns, cells.map(unescapeFormula));
+    const skipReason = findSkipReason(cells, values, header);
+    return { rowIndex, values, listName, allowsWebsiteLink: !isGoogleList, skipReason };
+  });
 }

@@ -4,11 +4,19 @@ import type { RowValues } from './columns';
 
 const NUMBER = String.raw`[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d+)?`;
 const NUMBER_PATTERN = new RegExp(`^${NUMBER}$`, 'i');
-const PAIR_PATTERN = /^\(?([+-]?\d+[.,]\d+)(?:\s*[,;/]\s*|\s+)([+-]?\d+[.,]\d+)\)?$/;
+/** Two decimal angles, optionally in brackets or followed by an altitude of 0. */
+const PAIR_PATTERN = /^[([]?([+-]?\d+[.,]\d+)(?:\s*[,;/]\s*|\s+)([+-]?\d+[.,]\d+)(?:,\s*0)?[)\]]?$/;
 const WKT_POINT_PATTERN = /^POINT\s*Z?\s*\(\s*([^\s)]+)\s+([^\s)]+)/i;
 const WKT_SHAPE_PATTERN = /^(MULTI|LINESTRING|POLYGON|GEOMETRYCOLLECTION)/i;
-/** A cell such as "n/a" or "-" stands for a missing value. */
-const DIGIT_PATTERN = /\d/;
+/** A cell such as "n/a", "-" or "#DIV/0!" stands for a missing value. */
+const VALUE_PATTERN = /^[^#]*\d/;
+/** A short plus code locates a place only with its town, so it is treated as an address. */
+const SHORT_PLUS_CODE_PATTERN = /^[2-9CFGHJMPQRVWX]{4,6}\+\w{2,3}\b/;
+const LINK_PATTERN = /^(https?:|geo:|www\.|maps\.|goo\.gl\/)/i;
+
+export function isLinkText(cell: string): boolean {
+  return LINK_PATTERN.test(cell);
+}
 
 /** Returns NaN for text that is not an angle. A comma is always decimal: no angle has thousands. */
 export function parseAngle(cell = ''): number {
@@ -24,11 +32,13 @@ function parsePair(text: string): Coordinates | null {
   return pair ? { lat: parseAngle(pair[1]), lon: parseAngle(pair[2]) } : parseCoordinateText(text);
 }
 
-function findCoordinates({ lat, lon, coordinates, location }: RowValues): Coordinates | null {
-  if (DIGIT_PATTERN.test(`${lat}${lon}`)) return { lat: parseAngle(lat), lon: parseAngle(lon) };
-  if (coordinates && DIGIT_PATTERN.test(coordinates)) {
+function findCoordinates(values: RowValues): Coordinates | null {
+  const { lat = '', lon = '', coordinates = '', location } = values;
+  if (VALUE_PATTERN.test(lat) || VALUE_PATTERN.test(lon))
+    return { lat: parseAngle(lat), lon: parseAngle(lon) };
+  const isOtherText = isLinkText(coordinates) || SHORT_PLUS_CODE_PATTERN.test(coordinates);
+  if (VALUE_PATTERN.test(coordinates) && !isOtherText)
     return parsePair(coordinates) ?? { lat: NaN, lon: NaN };
-  }
   return location ? parsePair(location) : null;
 }
 
@@ -47,7 +57,9 @@ export function readCoordinates(
   return isValidCoordinates(coordinates) ? coordinates : 'invalidCoordinates';
 }
 
-/** A "Location" column holds coordinates, a link or an address. Returns it for the last case. */
-export function readLocationAddress({ location }: RowValues): string | undefined {
-  return location && !parsePair(location) && !/^https?:/i.test(location) ? location : undefined;
+/** A "Location" column holds coordinates, a link or an address. */
+export function readAddress({ address, location, coordinates = '' }: RowValues): string | null {
+  if (address && !isLinkText(address)) return address;
+  if (location && !isLinkText(location) && !parsePair(location)) return location;
+  return SHORT_PLUS_CODE_PATTERN.test(coordinates) ? coordinates : null;
 }

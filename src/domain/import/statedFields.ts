@@ -1,24 +1,28 @@
 import { CATEGORIES, type PlaceStatus } from '../model/place';
+import { normalizeText } from '../text/normalizeText';
 import type { RowValues } from './columns';
 import type { StatedFields } from './parsedPlace';
 
 const MAX_LABEL_LENGTH = 120;
-const FALSE_PATTERN = /^(false|no|n|0|-|nein|falsch|non|faux|falso|não|nee|public|shared)$/i;
-const VISITED_PATTERN = /^(visited|been|been there|done|besucht|visitado|visité)$/i;
-const WISHLIST_PATTERN = /^(wish ?list|want to go|to (do|try|visit)|not visited)$/i;
+const FALSE_PATTERN = /^(false|no|n|0|-|nein|falsch|non|faux|falso|não|nee|public|shared|☐)$/i;
+/** A word for "yes", a tick, a count or a date. */
+const TRUE_PATTERN =
+  /^(true|yes|y|x|ja|wahr|oui|vrai|s[iíì]|sim|verdadero|vero)(?!\p{L})|^[✓✔✅☑☒★⭐]|[1-9]/iu;
+const VISITED_PATTERN = /^(visited|been|been there|done|went|besucht|visitado|visite)$/;
+const WISHLIST_PATTERN = /^(wish ?list|(want )?to (go|do|try|visit)|planned|not visited|not yet)$/;
 
 const categoryByKey = new Map(CATEGORIES.map((category) => [category.toLowerCase(), category]));
 
-/** Any mark but an explicit "no" is true, so an unknown spelling never publishes a private place. */
-function parseFlag(text: string): boolean {
-  return !FALSE_PATTERN.test(text);
+function parseStatus(text: string): PlaceStatus | null {
+  const normalizedText = normalizeText(text);
+  if (VISITED_PATTERN.test(normalizedText)) return 'visited';
+  return WISHLIST_PATTERN.test(normalizedText) ? 'wishlist' : null;
 }
 
-function readStatus({ status = '', visited }: RowValues): PlaceStatus | null {
-  if (VISITED_PATTERN.test(status)) return 'visited';
-  if (WISHLIST_PATTERN.test(status)) return 'wishlist';
-  if (!visited) return null;
-  return parseFlag(visited) && !/^not\b/i.test(visited) ? 'visited' : 'wishlist';
+function readStatus({ status, visited }: RowValues): PlaceStatus | null {
+  const namedStatus = status ? parseStatus(status) : null;
+  if (namedStatus || !visited) return namedStatus;
+  return parseStatus(visited) ?? (TRUE_PATTERN.test(visited) ? 'visited' : 'wishlist');
 }
 
 export function readStatedFields(values: RowValues): StatedFields {
@@ -28,9 +32,11 @@ export function readStatedFields(values: RowValues): StatedFields {
   const status = readStatus(values);
   if (status) fields.status = status;
 
-  for (const column of ['isPrivate', 'onBucketList', 'isApproximate'] as const) {
+  // Any mark but an explicit "no" is private, so an unknown spelling never publishes a place.
+  if (values.isPrivate) fields.isPrivate = !FALSE_PATTERN.test(values.isPrivate);
+  for (const column of ['onBucketList', 'isApproximate'] as const) {
     const text = values[column];
-    if (text) fields[column] = parseFlag(text);
+    if (text) fields[column] = TRUE_PATTERN.test(text);
   }
   for (const column of ['city', 'country', 'externalId'] as const) {
     const text = values[column];

@@ -1,6 +1,6 @@
 import { getDistanceKm, type Coordinates } from '../geo/coordinates';
 import type { LocationCandidate, UnlocatedPlaceFields } from '../import/queuedImport';
-import { normalizeText } from '../text/normalizeText';
+import { containsWords } from '../text/containsWords';
 
 /** A large venue extends this far from its stored center. */
 const VENUE_RADIUS_KM = 0.2;
@@ -16,14 +16,6 @@ export function isSavedPlace(draft: PlaceDraft): boolean {
 
 export function getDraftLocation({ lat, lon }: Partial<Coordinates>): Coordinates | null {
   return lat === undefined || lon === undefined ? null : { lat, lon };
-}
-
-/** True when every normalized word of `part` occurs in `text`. */
-function containsWords(text: string, part: string): boolean {
-  const words = normalizeText(text).split(' ');
-  return normalizeText(part)
-    .split(' ')
-    .every((word) => words.includes(word));
 }
 
 /** True when one name contains the other, as "Estadio Mestalla" does "Mestalla". */

@@ -1,4 +1,5 @@
 import { getDistanceKm } from '../geo/coordinates';
+import type { LocationCandidate } from '../import/queuedImport';
 import type { Place } from '../model/place';
 import type { Town } from '../towns/towns';
 
@@ -6,18 +7,7 @@ import type { Town } from '../towns/towns';
 const SAME_TOWN_DISTANCE_KM = 0.5;
 
 /** A town or venue that is not in the atlas. */
-export interface WorldResult extends Pick<
-  Place,
-  | 'externalId'
-  | 'name'
-  | 'category'
-  | 'lat'
-  | 'lon'
-  | 'address'
-  | 'city'
-  | 'country'
-  | 'countryCode'
-> {
+export interface WorldResult extends LocationCandidate {
   kind: 'town' | 'venue';
   region: string | null;
 }

@@ -117,6 +117,7 @@ export const files = {
     networkLink: 'Only a link to an online map. Export it again without “Keep data up to date”',
     unidentified: 'It has no name, address or coordinates',
     invalidCoordinates: 'Its coordinates are incomplete or out of range',
+    summaryRow: 'A total, not a place',
     extraCells: 'It has more cells than the header row',
     notesTooLong: 'Its notes are over {{maxNotesLength, number}} characters',
     addressTooLong: 'Its address is over {{maxAddressLength}} characters',

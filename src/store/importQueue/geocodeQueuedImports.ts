@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { geocodeBatch, MAX_BATCH_ROW_COUNT, type GeocodeBatchResult } from '../../api/geocodeBatch';
 import { applyCandidate, type QueuedImport } from '../../domain/import/queuedImport';
 import { getApproximateLocation } from '../../domain/links/featureId';
+import { createQuery } from '../../domain/links/linkImport';
 import type { Place } from '../../domain/model/place';
 import { createUpsert } from '../../domain/model/records';
 import { DuplicateIndex } from '../../domain/places/DuplicateIndex';
@@ -42,9 +43,9 @@ const selectNextBatch = createSelector(
 
 export const selectHasPendingGeocoding = (state: RootState) => selectNextBatch(state).length > 0;
 
-function createBatchRow({ name, address, sourceUrl }: PendingPlace) {
-  const query = address && address !== name ? `${name}, ${address}` : name;
-  return { query, ...(sourceUrl ? getApproximateLocation(sourceUrl) : null) };
+function createBatchRow(place: PendingPlace) {
+  const bias = place.sourceUrl ? getApproximateLocation(place.sourceUrl) : null;
+  return { query: createQuery(place), ...bias };
 }
 
 function applyResults(

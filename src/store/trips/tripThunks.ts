@@ -1,6 +1,7 @@
-import { createPlaceFields, MAX_NAME_LENGTH, type Place } from '../../domain/model/place';
+import { type Place } from '../../domain/model/place';
 import { createDeletion, createUpsert } from '../../domain/model/records';
 import type { StopVenue, Trip } from '../../domain/model/trip';
+import { createDraftFromResult } from '../../domain/places/createDraft';
 import { DuplicateIndex } from '../../domain/places/DuplicateIndex';
 import { reverseLookup } from '../../domain/towns/reverseLookup';
 import { getVenueIdentity } from '../../domain/trips/candidates';
@@ -38,12 +39,8 @@ export function saveVenueToAtlas(venue: StopVenue): AppThunk<Place> {
   return (dispatch, getState) => {
     const savedPlace = new DuplicateIndex(selectPlaces(getState())).find(getVenueIdentity(venue));
     if (savedPlace) return savedPlace;
-    const { lat, lon, category, externalId } = venue;
     const { city, country, countryCode } = reverseLookup(venue);
-    const name = venue.name.slice(0, MAX_NAME_LENGTH);
-    const locality = { city: venue.city || city, country, countryCode };
-    return dispatch(
-      savePlace(createPlaceFields({ name, lat, lon, category, externalId, ...locality })),
-    );
+    const locality = { address: null, city: venue.city || city, country, countryCode };
+    return dispatch(savePlace(createDraftFromResult({ ...venue, ...locality })));
   };
 }
