@@ -10,10 +10,10 @@ import {
 import { createUpsert, type RecordChange } from '../../src/domain/model/records';
 import { reverseLookup } from '../../src/domain/towns/reverseLookup';
 import { listTowns } from '../../src/domain/towns/towns';
+import { createDemoPlans } from './createDemoPlans';
+import { formatId } from './demoIds';
 import { RANKED_PLACES, UNRANKED_PLACES, WISHLIST_PLACES, type DemoPlaces } from './demoPlaces';
 
-const PLACE_ID_GROUP = '8000';
-const VISIT_ID_GROUP = '9000';
 const MAX_VISIT_COUNT = 3;
 const VISIT_NOTES = [
   '',
@@ -47,11 +47,6 @@ const NAME_NOUNS = [
 ];
 const LARGE_ATLAS_TOWN_COUNT = 397;
 
-/** Ids are stable, so seeding a second browser adds no duplicates to the demo account. */
-function formatId(group: string, index: number): string {
-  return `00000000-0000-4000-${group}-${String(index).padStart(12, '0')}`;
-}
-
 function getCyclicItem(items: string[], index: number): string {
   return items[index % items.length] ?? '';
 }
@@ -71,7 +66,7 @@ function createVisits(place: Place, placeIndex: number, now: Date): RecordChange
   return Array.from({ length: visitCount }, (_, visitIndex) => {
     const dayCount = 2 + ((placeIndex * 37) % 200) + visitIndex * 140;
     return createUpsert('visit', {
-      id: formatId(VISIT_ID_GROUP, placeIndex * MAX_VISIT_COUNT + visitIndex),
+      id: formatId('visit', placeIndex * MAX_VISIT_COUNT + visitIndex),
       placeId: place.id,
       date: format(subDays(now, dayCount), 'yyyy-MM-dd'),
       note: getCyclicItem(VISIT_NOTES, placeIndex + visitIndex),
@@ -80,19 +75,23 @@ function createVisits(place: Place, placeIndex: number, now: Date): RecordChange
   });
 }
 
-function createAtlas(ranked: PlaceFields[], others: PlaceFields[], now: Date): RecordChange[] {
-  const sortKeys = generateNKeysBetween(null, null, ranked.length);
-  return [...ranked, ...others].flatMap((fields, index) => {
-    const id = formatId(PLACE_ID_GROUP, index);
-    const place = {
-      ...fields,
-      id,
-      createdAt: subDays(now, 1 + ((index * 53) % 500)).toISOString(),
-    };
+function createPlaces(fieldsList: PlaceFields[], now: Date): Place[] {
+  return fieldsList.map((fields, index) => ({
+    ...fields,
+    id: formatId('place', index),
+    createdAt: subDays(now, 1 + ((index * 53) % 500)).toISOString(),
+  }));
+}
+
+/** Ranks the first `rankedCount` of `places`, in order. */
+function createAtlas(places: Place[], rankedCount: number, now: Date): RecordChange[] {
+  const sortKeys = generateNKeysBetween(null, null, rankedCount);
+  return places.flatMap((place, index) => {
+    const { id, category } = place;
     const sortKey = sortKeys[index];
     return [
       createUpsert('place', place),
-      ...(sortKey ? [createUpsert('rankingEntry', { id, category: place.category, sortKey })] : []),
+      ...(sortKey ? [createUpsert('rankingEntry', { id, category, sortKey })] : []),
       ...(place.status === 'visited' ? createVisits(place, index, now) : []),
     ];
   });
@@ -103,7 +102,9 @@ export function createDemoAtlas(now: Date): RecordChange[] {
     ...listFields(UNRANKED_PLACES, 'visited'),
     ...listFields(WISHLIST_PLACES, 'wishlist'),
   ];
-  return createAtlas(listFields(RANKED_PLACES, 'visited'), others, now);
+  const ranked = listFields(RANKED_PLACES, 'visited');
+  const places = createPlaces([...ranked, ...others], now);
+  return [...createAtlas(places, ranked.length, now), ...createDemoPlans(places, now)];
 }
 
 /** Scatters `placeCount` places around the world's largest towns, and ranks a third of them. */
@@ -125,5 +126,5 @@ export function createLargeAtlas(placeCount: number, now: Date): RecordChange[] 
       status: index < rankedCount ? 'visited' : 'wishlist',
     });
   });
-  return createAtlas(places.slice(0, rankedCount), places.slice(rankedCount), now);
+  return createAtlas(createPlaces(places, now), rankedCount, now);
 }

@@ -6,7 +6,12 @@ export type DemoPlaces = Partial<Record<Category, DemoPlace[]>>;
 /** Each list is best first. All venues are fictional; `sample:` ids are in the sample region. */
 export const RANKED_PLACES: DemoPlaces = {
   Dining: [
-    ['Casa Oliva', 39.4745, -0.3785, { notes: 'Order the rice a day ahead.', tags: ['paella'] }],
+    [
+      'Casa Oliva',
+      39.4745,
+      -0.3785,
+      { onBucketList: true, notes: 'Order the rice a day ahead.', tags: ['paella'] },
+    ],
     ['Le Petit Quai', 45.7625, 4.8297, { notes: 'The quenelle is worth the queue.' }],
     ['Noodle Room', 38.9075, -77.0322, { notes: 'Sit at the counter.', tags: ['quick', 'spicy'] }],
     ['Trattoria Nonna', 44.4938, 11.3462, { notes: 'Cash only.', tags: ['pasta'] }],
@@ -17,7 +22,12 @@ export const RANKED_PLACES: DemoPlaces = {
   ],
   Cafe: [
     ['St. John’s Café', 38.9008, -77.0437, { notes: 'Cardamom buns at nine.', tags: ['quiet'] }],
-    ['Kissa Hoshizora', 35.0052, 135.7681, { notes: 'Jazz records and siphon coffee.' }],
+    [
+      'Kissa Hoshizora',
+      35.0052,
+      135.7681,
+      { onBucketList: true, notes: 'Jazz records and siphon coffee.' },
+    ],
     ['Paper Crane Coffee', 38.9126, -77.0381, { tags: ['laptop friendly'] }],
     ['Café des Tilleuls', 48.8571, 2.3622, { tags: ['terrace'] }],
     ['Lock Keeper’s Cup', 38.9046, -77.0612, { notes: 'Take it along the towpath.' }],
@@ -40,7 +50,7 @@ export const RANKED_PLACES: DemoPlaces = {
     ['The Printworks Gallery', 38.9115, -77.0468, { notes: 'Free on Thursdays.' }],
   ],
   Historic: [
-    ['Moss Gate Temple', 35.0268, 135.7952, { notes: 'Arrive when it opens.' }],
+    ['Moss Gate Temple', 35.0268, 135.7952, { onBucketList: true, notes: 'Arrive when it opens.' }],
     ['Old Signal House', 38.9062, -77.0651],
   ],
   Nature: [['Boulder Creek Trail', 38.9478, -77.0468, { tags: ['hike'] }]],
@@ -66,7 +76,7 @@ export const UNRANKED_PLACES: DemoPlaces = {
 };
 
 /** Exactly as long as a name may be. */
-export const LONGEST_NAME =
+const LONGEST_NAME =
   'The Grand Old Riverside Oyster House, Smokery and Sunday Supper Club of the Honourable Company of Chesapeake Bay Sailors';
 
 export const WISHLIST_PLACES: DemoPlaces = {

@@ -30,7 +30,7 @@ defineScreens(
     await pressButton('Share your totals');
     await capture('journal-share');
     await pressButton('Close');
-    await pressButton(/^Review$/);
+    await page.getByRole('button', { name: 'Review', exact: true }).first().click();
     await capture('dates-review');
     await pressButton('Back');
 
