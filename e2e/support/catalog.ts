@@ -10,12 +10,19 @@ const VARIANTS = [
   { colorScheme: 'dark', width: 390, height: 844 },
   { colorScheme: 'dark', width: 320, height: 568 },
   { colorScheme: 'light', width: 320, height: 568 },
+  { colorScheme: 'light', width: 430, height: 932 },
 ] as const;
 const LAYOUT_SETTLE_MS = 400;
 const HIDDEN_OVERLAYS = '.__expo_fast_refresh { display: none }';
 
 type Variant = (typeof VARIANTS)[number];
-type Capture = (stateName: string) => Promise<void>;
+
+interface WalkContext {
+  page: Page;
+  device: Device;
+  launchSecondDevice: (options?: LaunchOptions) => Promise<Device>;
+  capture: (stateName: string) => Promise<void>;
+}
 
 function getVariantName({ colorScheme, width }: Variant): string {
   return `${colorScheme}-${width}`;
@@ -52,9 +59,9 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 export function defineScreens(
   title: string,
   launchOptions: LaunchOptions,
-  walk: (context: { page: Page; device: Device; capture: Capture }) => Promise<void>,
+  walk: (context: WalkContext) => Promise<void>,
 ) {
-  test(title, async ({ page, device }) => {
+  test(title, async ({ page, device, launchSecondDevice }) => {
     test.slow();
     async function capture(stateName: string) {
       for (const variant of selectedVariants) {
@@ -68,6 +75,6 @@ export function defineScreens(
     }
 
     await device.launch({ scenario: 'demo-offline', hasSafeAreas: true, ...launchOptions });
-    await walk({ page, device, capture });
+    await walk({ page, device, launchSecondDevice, capture });
   });
 }
