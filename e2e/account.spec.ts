@@ -1,13 +1,12 @@
 import { createPlace } from '../src/testing/factories';
 import {
   blockServer,
-  confirmDialog,
   createAccountClient,
-  pressButton,
   requestCode,
   submitSignIn,
   waitUntilSynced,
 } from './support/accounts';
+import { confirmDialog, pressButton } from './support/controls';
 import type { Device, LaunchOptions } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/seeds';

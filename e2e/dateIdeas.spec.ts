@@ -1,4 +1,5 @@
 import { createPlace } from '../src/testing/factories';
+import { pressButton } from './support/controls';
 import {
   createPlanRecord,
   getClockOffsetMs,
@@ -8,7 +9,6 @@ import {
 import { expect, test } from './support/fixtures';
 import { createEmail, createRankedRecords } from './support/seeds';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const createWishes = (count) =>
   Array.from({ length: count }, (_, index) =>
     createPlace({ name: `Wish ${index}`, lat: 38.9 + index / 1000 }),

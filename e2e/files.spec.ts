@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { createDeletion } from '../src/domain/model/records';
 import { createPlace } from '../src/testing/factories';
+import { pressButton } from './support/controls';
 import {
   BACKED_UP_PLACE_ID,
   BACKUP_PATH,
@@ -18,9 +19,6 @@ import { expect, test } from './support/fixtures';
 import { createEmail } from './support/seeds';
 
 const GOOGLE_LIST_PATH = getFixturePath('takeout-list-blank-row.csv');
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
 
 async function previewFile(page: Page, file: Parameters<typeof chooseFile>[1]) {
   await pressButton(page, 'Import saved places');
@@ -71,7 +69,7 @@ test('undoes an import', async ({ page, device }) => {
   await previewFile(page, getFixturePath('mapstr-export.zip'));
   await pressButton(page, 'Import 2 places');
   await pressButton(page, 'Undo import');
-  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Back');
   await expectEmptyAtlas(page);
 });
 
@@ -84,7 +82,7 @@ test('returns to the preview and adds nothing when an import is cancelled', asyn
   await page.getByRole('button', { name: 'Import 50,000 places' }).click({ timeout: 60_000 });
   await pressButton(page, 'Cancel');
   await expect(page.getByRole('heading', { name: 'Review import' })).toBeVisible();
-  await pressButton(page, /^Back$/);
+  await pressButton(page, 'Back');
   await expectEmptyAtlas(page);
 });
 
@@ -127,7 +125,7 @@ test('restores a backup on another phone, with a private place still private', a
 
   const { page: otherPage } = await launchSecondDevice();
   await previewFile(otherPage, backupFile);
-  await pressButton(otherPage, /^Restore$/);
+  await pressButton(otherPage, 'Restore');
   await pressButton(otherPage, 'Show list');
   await expect(otherPage.getByRole('button', { name: /Secret Garden.*Private/ })).toBeVisible();
 });
@@ -136,7 +134,7 @@ test('brings back a place deleted since the backup on request', async ({ page, d
   await device.launch({ records: [createDeletion('place', BACKED_UP_PLACE_ID)] });
   await previewFile(page, createOldBackupFile());
   await page.getByRole('switch', { name: 'Bring these back too' }).click();
-  await pressButton(page, /^Restore$/);
+  await pressButton(page, 'Restore');
   await pressButton(page, 'Show list');
   await expect(page.getByRole('button', { name: /Kleines Café.*Private/ })).toBeVisible();
 });

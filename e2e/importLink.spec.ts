@@ -1,8 +1,9 @@
 import { createPlace } from '../src/testing/factories';
 import { submitSignIn } from './support/accounts';
+import { getButton } from './support/controls';
 import { chooseFile, createFile } from './support/files';
 import { expect, test } from './support/fixtures';
-import { getButton, getField } from './support/places';
+import { getField } from './support/places';
 import { createEmail } from './support/seeds';
 
 const CAFE_LINK = 'https://maps.app.goo.gl/SampleCafe1';

@@ -1,13 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { createPlace } from '../src/testing/factories';
+import { getButton } from './support/controls';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 
 /** In the first view of an empty atlas, this point is in Germany. */
 const LAND_POINT = { x: 240, y: 350 };
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const getPin = (page: Page, name: string) => getButton(page, new RegExp(`^${name}, `));
 
 async function addPlaceByLongPress(device: Device, name: string) {

@@ -2,13 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { createPlace } from '../src/testing/factories';
 import {
-  confirmDialog,
   createAccountClient,
   createLinkedAccounts,
   openPartnerLocations,
-  pressButton,
   waitUntilSynced,
 } from './support/accounts';
+import { confirmDialog, pressButton } from './support/controls';
 import type { Device, LaunchOptions } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { createRankedRecords } from './support/seeds';

@@ -1,7 +1,8 @@
 import { createPlace } from '../src/testing/factories';
 import { createLinkedAccounts } from './support/accounts';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, getField, openPlaceDetails } from './support/places';
+import { getField, openPlaceDetails } from './support/places';
 import { createEmail, createRankedRecords } from './support/seeds';
 
 const STADIUM = {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createPlace } from '../src/testing/factories';
+import { confirmDialog, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const places = [
@@ -20,9 +21,6 @@ const places = [
     createdAt: '2027-01-03T00:00:00.000Z',
   }),
 ];
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
 
 /** FlashList recycles rows, so their order on screen differs from the document's. */
 function expectRows(page: Page, expectedNames: string[]) {
@@ -90,7 +88,7 @@ test('Undo restores places that were deleted together', async ({ page }) => {
   await selectRows(page, ['Zinc', 'Kissa']);
   await pressButton(page, 'Delete');
   await expect(page.getByText('Delete 2 places?')).toBeVisible();
-  await pressButton(page, 'Delete');
+  await confirmDialog(page, 'Delete');
   await expectRows(page, ['Bistro']);
 
   await pressButton(page, 'Undo');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Place } from '../src/domain/model/place';
 import { createPlace } from '../src/testing/factories';
+import { pressButton } from './support/controls';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { createRankedRecords } from './support/seeds';
@@ -13,10 +14,6 @@ function createPlaces(names: string[], fields: Partial<Place> = {}): Place[] {
 async function openRankings(device: Device, ranked: Place[], unranked: Place[] = []) {
   await device.launch({ records: createRankedRecords(ranked), places: unranked });
   await device.openTab('Rankings');
-}
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function getRowLabels(page: Page) {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { createPlace } from '../src/testing/factories';
-import { blockServer, pressButton, waitUntilSynced } from './support/accounts';
+import { blockServer, waitUntilSynced } from './support/accounts';
+import { pressButton } from './support/controls';
 import type { Device, LaunchOptions } from './support/Device';
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/seeds';

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { createPlace } from '../src/testing/factories';
-import { pressButton } from './support/accounts';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createEmail } from './support/seeds';
 import { chooseStrasbourgToValencia, chooseTown, getStops, openAddToTrip } from './support/trips';

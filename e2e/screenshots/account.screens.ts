@@ -1,11 +1,11 @@
 import {
   createAccountClient,
-  pressButton,
   requestCode,
   submitSignIn,
   waitUntilSynced,
 } from '../support/accounts';
 import { defineScreens } from '../support/catalog';
+import { pressButton } from '../support/controls';
 import { createEmail } from '../support/seeds';
 
 defineScreens(

@@ -1,6 +1,7 @@
 import { createPlace } from '../../src/testing/factories';
-import { openPartnerLocations, pressButton } from '../support/accounts';
+import { openPartnerLocations } from '../support/accounts';
 import { defineScreens } from '../support/catalog';
+import { pressButton } from '../support/controls';
 import { createRankedRecords } from '../support/seeds';
 
 // These match two of the places that the development server gives the partner.

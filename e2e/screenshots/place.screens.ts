@@ -1,5 +1,6 @@
 import { defineScreens } from '../support/catalog';
-import { getButton, getField, openPlaceDetails } from '../support/places';
+import { getButton } from '../support/controls';
+import { getField, openPlaceDetails } from '../support/places';
 import { createEmail } from '../support/seeds';
 
 defineScreens(

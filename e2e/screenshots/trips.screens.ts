@@ -1,6 +1,6 @@
 import { createPlace } from '../../src/testing/factories';
-import { pressButton } from '../support/accounts';
 import { defineScreens } from '../support/catalog';
+import { pressButton } from '../support/controls';
 import { createEmail } from '../support/seeds';
 import { chooseStrasbourgToValencia, chooseTown, getStops, openAddToTrip } from '../support/trips';
 

@@ -1,5 +1,6 @@
 import { expect, request, type Page } from '@playwright/test';
 
+import { pressButton } from './controls';
 import type { Device } from './Device';
 import { apiBaseUrl } from './environment';
 import { createEmail } from './seeds';
@@ -36,14 +37,6 @@ export async function createLinkedAccounts() {
     isAccepted: true,
   });
   return { owner, viewer };
-}
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
-
-export function confirmDialog(page: Page, name: string) {
-  return page.getByRole('alertdialog').getByRole('button', { name }).click();
 }
 
 export async function openPartnerLocations(page: Page) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pressButton } from './accounts';
+import { pressButton } from './controls';
 
 /** `result` matches the town's row, which also names its country. */
 export async function chooseTown(page: Page, field: 'From' | 'To', query: string, result: RegExp) {
