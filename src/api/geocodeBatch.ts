@@ -2,7 +2,7 @@ import type { ApiClient } from './client';
 import type { components } from './schema';
 
 type Schemas = components['schemas'];
-export type GeocodeBatchResult = Schemas['GeocodeBatchResult'];
+type GeocodeBatchResult = Schemas['GeocodeBatchResult'];
 
 export const MAX_BATCH_ROW_COUNT = 100;
 

@@ -104,3 +104,40 @@ test('keeps rows pending when the request fails', async () => {
   await expect(dispatch(geocodeQueuedImports())).rejects.toThrow('offline');
   expect(selectHasPendingGeocoding(getState())).toBe(true);
 });
+
+describe('a row with a short link', () => {
+  const SHORT_LINK_CSV = 'name,link\nOur café,https://maps.app.goo.gl/a1';
+  const NO_RESULT = { candidates: [], isConfident: false };
+
+  async function locateRow(getResponse, options = {}) {
+    const testStore = await createImportedStore(SHORT_LINK_CSV, NO_RESULT, { options });
+    const get = jest.spyOn(testStore.api, 'get').mockImplementation(getResponse);
+    await testStore.dispatch(geocodeQueuedImports());
+    return { ...testStore, get };
+  }
+
+  test('is saved at the pin of the expanded link', async () => {
+    const url = 'https://www.google.com/maps/place/Sperl/data=!3d48.2!4d16.36';
+    const { getState, post } = await locateRow(async () => ({ data: { url } }));
+    expect(selectPlaces(getState())).toMatchObject([
+      { name: 'Our café', lat: 48.2, lon: 16.36, countryCode: 'AT', isApproximate: false },
+    ]);
+    expect(post).not.toHaveBeenCalled();
+  });
+
+  test('is geocoded with the address of an expanded link that has no pin', async () => {
+    const url = 'https://maps.google.com/?q=Sperl,+Vienna';
+    const { post } = await locateRow(async () => ({ data: { url } }));
+    expect(post.mock.calls[0][1].rows).toEqual([{ query: 'Our café, Vienna' }]);
+  });
+
+  test('stays in the queue when the link cannot be expanded', async () => {
+    const { getState } = await locateRow(() => Promise.reject(new Error('Not found')));
+    expect(selectQueuedImports(getState())).toMatchObject([{ kind: 'row', candidates: [] }]);
+  });
+
+  test('causes no request when it is private', async () => {
+    const { get, post } = await locateRow(jest.fn(), { isPrivate: true });
+    expect([...get.mock.calls, ...post.mock.calls]).toEqual([]);
+  });
+});

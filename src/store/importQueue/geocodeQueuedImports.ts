@@ -1,12 +1,19 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { geocodeBatch, MAX_BATCH_ROW_COUNT, type GeocodeBatchResult } from '../../api/geocodeBatch';
-import { applyCandidate, type QueuedImport } from '../../domain/import/queuedImport';
+import { geocodeBatch, MAX_BATCH_ROW_COUNT } from '../../api/geocodeBatch';
+import { expandLink } from '../../api/links';
+import {
+  applyCandidate,
+  type LocationCandidate,
+  type QueuedImport,
+} from '../../domain/import/queuedImport';
 import { getApproximateLocation } from '../../domain/links/featureId';
-import { createQuery } from '../../domain/links/linkImport';
+import { createLinkImport, createQuery } from '../../domain/links/linkImport';
+import { parseMapLink } from '../../domain/links/parseMapLink';
 import type { Place } from '../../domain/model/place';
 import { createUpsert } from '../../domain/model/records';
 import { DuplicateIndex } from '../../domain/places/DuplicateIndex';
+import { getDraftLocation } from '../../domain/places/placeDraft';
 import { selectPlaces, selectPlacesById } from '../places/placeSelectors';
 import type { AppThunk, RootState } from '../types';
 import { commitImportQueueChange } from './importQueueThunks';
@@ -48,10 +55,12 @@ function createBatchRow(place: PendingPlace) {
   return { query: createQuery(place), ...bias };
 }
 
-function applyResults(
-  batch: readonly PendingPlace[],
-  results: readonly GeocodeBatchResult[],
-): AppThunk {
+interface LookupResult {
+  candidates: LocationCandidate[];
+  isConfident: boolean;
+}
+
+function applyResults(batch: readonly PendingPlace[], results: readonly LookupResult[]): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     const exactPlaces = new DuplicateIndex(
@@ -84,15 +93,58 @@ function applyResults(
   };
 }
 
+function geocodePlaces(
+  batch: readonly PendingPlace[],
+  signal?: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api }) => {
+    dispatch(applyResults(batch, await geocodeBatch(api, batch.map(createBatchRow), signal)));
+  };
+}
+
+/** Moves `place` to the pin of its short link, or else geocodes it with what the link tells. */
+function locateByLink(
+  place: PendingPlace,
+  url: string,
+  signal?: AbortSignal,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    const draft = await expandLink(api, url, signal).then(
+      (expandedUrl) => createLinkImport('', expandedUrl).draft,
+      // When the cause is not the link itself, the geocoding request below fails too.
+      () => null,
+    );
+    const state = getState();
+    if (!getPendingPlace(state.importQueue.get(place.id), state.atlas.place)) return;
+
+    const pin = draft && !draft.isApproximate && getDraftLocation(draft);
+    if (pin) {
+      const candidates = [{ ...draft, ...pin, name: place.name }];
+      dispatch(applyResults([place], [{ candidates, isConfident: true }]));
+      return;
+    }
+    const address = place.address ?? draft?.address ?? null;
+    const sourceUrl = draft?.sourceUrl ?? null;
+    await dispatch(geocodePlaces([{ ...place, address, sourceUrl }], signal));
+  };
+}
+
+function findShortLink({ sourceUrl }: PendingPlace): string | null {
+  const target = parseMapLink(sourceUrl ?? '');
+  return target.type === 'short_link' ? target.url : null;
+}
+
 /**
  * Geocodes the queued rows and approximate pins that are not private. A confident match is saved,
  * unless it duplicates a place; any other match waits for the user's confirmation.
  */
 export function geocodeQueuedImports(signal?: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, getState) => {
     while (selectHasPendingGeocoding(getState())) {
       const batch = selectNextBatch(getState());
-      dispatch(applyResults(batch, await geocodeBatch(api, batch.map(createBatchRow), signal)));
+      const linkedPlace = batch.find(findShortLink);
+      const url = linkedPlace && findShortLink(linkedPlace);
+      await dispatch(url ? locateByLink(linkedPlace, url, signal) : geocodePlaces(batch, signal));
     }
   };
 }
