@@ -21,8 +21,11 @@ it.each([
   expect(getCurrentTimeOfDay(new Date(2027, 0, 11, hour))).toBe(expected);
 });
 
-it('starts an evening date today while the evening lasts', () => {
-  expect(formatLocal(getNextStart(new Date(2027, 0, 11, 21), 'evening'))).toBe('2027-01-11 19:00');
+it.each([
+  [9, '2027-01-11 19:00'],
+  [21, '2027-01-11 21:00'],
+])('at hour %i, starts an evening date at %s', (hour, expected) => {
+  expect(formatLocal(getNextStart(new Date(2027, 0, 11, hour), 'evening'))).toBe(expected);
 });
 
 it('starts a morning date tomorrow once the morning is over', () => {

@@ -1,4 +1,4 @@
-import { addDays, parseISO, setHours, startOfDay } from 'date-fns';
+import { addDays, max, parseISO, setHours, startOfDay } from 'date-fns';
 
 import { TIMES_OF_DAY, type DatePlan, type TimeOfDay } from '../model/datePlan';
 
@@ -20,10 +20,10 @@ function getStartOnDay(day: Date, timeOfDay: TimeOfDay): Date {
   return setHours(startOfDay(day), HOURS[timeOfDay].start);
 }
 
-/** Today's start, or tomorrow's once that time of day is over. */
+/** Today's start, `now` once that has passed, or tomorrow's start once that time of day is over. */
 export function getNextStart(now: Date, timeOfDay: TimeOfDay): Date {
   const isOver = now.getHours() >= HOURS[timeOfDay].end;
-  return getStartOnDay(isOver ? addDays(now, 1) : now, timeOfDay);
+  return max([now, getStartOnDay(isOver ? addDays(now, 1) : now, timeOfDay)]);
 }
 
 /** `date` is a calendar date, YYYY-MM-DD. The reminder is at 10:00 local time on the next day. */

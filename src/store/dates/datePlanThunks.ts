@@ -6,9 +6,11 @@ import { getNextStart, getPlanTimes } from '../../domain/dateIdeas/planTimes';
 import type { DateIdea, NearbyVenue } from '../../domain/dateIdeas/suggestDateIdeas';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import type { DatePlan } from '../../domain/model/datePlan';
+import type { Place } from '../../domain/model/place';
 import { createDeletion, createUpsert, type RecordChange } from '../../domain/model/records';
 import { createDraftFromResult } from '../../domain/places/createDraft';
 import { commitChanges } from '../atlas/commitChanges';
+import { prefetchEvents } from '../events/eventThunks';
 import { buildPlace } from '../places/placeThunks';
 import type { AppThunk } from '../types';
 
@@ -61,11 +63,11 @@ export function planDate(
   date: string,
 ): AppThunk<DatePlan> {
   return (dispatch, _getState, { adapters }) => {
-    const changes: RecordChange[] = [];
+    const newPlaces: Place[] = [];
     const placeIds = ideas.map((idea) => {
       if (idea.reason !== 'placeData') return idea.place.id;
       const place = dispatch(buildPlace(idea.place));
-      changes.push(createUpsert('place', place));
+      newPlaces.push(place);
       return place.id;
     });
     const plan = {
@@ -75,7 +77,9 @@ export function planDate(
       ...getPlanTimes(date, criteria.timeOfDay),
       reviewedAt: null,
     };
-    dispatch(commitChanges([...changes, createUpsert('datePlan', plan)]));
+    const placeChanges = newPlaces.map((place) => createUpsert('place', place));
+    dispatch(commitChanges([...placeChanges, createUpsert('datePlan', plan)]));
+    for (const place of newPlaces) void dispatch(prefetchEvents(place));
     return plan;
   };
 }

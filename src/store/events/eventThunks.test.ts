@@ -1,7 +1,10 @@
 import { createTestStore } from '../../testing/createTestStore';
 import { createPlace } from '../../testing/factories';
+import { planDate } from '../dates/datePlanThunks';
+import { savePartnerPlace } from '../partner/partnerThunks';
 import { deletePlaces } from '../places/placeThunks';
 import { sessionChanged } from '../session/sessionSlice';
+import { saveVenueToAtlas } from '../trips/tripThunks';
 import { prefetchEvents, readCachedEvents, refreshEvents } from './eventThunks';
 
 const EVENTS = [{ id: '1', title: 'Home opener' }];
@@ -71,4 +74,17 @@ test('caches nothing for a place deleted during the request', async () => {
   dispatch(deletePlaces([place.id]));
   await refresh;
   expect(dispatch(readCachedEvents(place))).toBeUndefined();
+});
+
+test.each([
+  [
+    'a date plan',
+    (place) => planDate([{ reason: 'placeData', place }], { timeOfDay: 'late' }, '2027-01-15'),
+  ],
+  ['a trip', saveVenueToAtlas],
+  ['the partner', savePartnerPlace],
+])('requests the events of a venue that is saved from %s', async (_source, saveVenue) => {
+  const { dispatch, get } = await createVenueStore();
+  dispatch(saveVenue(createPlace({ name: 'Roig Arena', category: 'Arena' })));
+  expect(get.mock.calls).toMatchObject([['/events', { params: { name: 'Roig Arena' } }]]);
 });

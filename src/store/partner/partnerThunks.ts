@@ -2,6 +2,7 @@ import type { ApiClient } from '../../api/client';
 import { deleteInvite, deletePartner, postInvite, postInviteAnswer } from '../../api/partner';
 import type { Partnership } from '../../domain/model/account';
 import type { Place } from '../../domain/model/place';
+import { prefetchEvents } from '../events/eventThunks';
 import { savePlace } from '../places/placeThunks';
 import { sessionChanged } from '../session/sessionSlice';
 import { syncRequested } from '../sync/openSyncSession';
@@ -42,6 +43,12 @@ export function unlinkPartner() {
 }
 
 /** Adds a copy to the user's wishlist, without the partner's notes, tags and bucket-list mark. */
-export function savePartnerPlace(place: Place): AppThunk<Place> {
-  return savePlace({ ...place, status: 'wishlist', onBucketList: false, notes: '', tags: [] });
+export function savePartnerPlace(partnerPlace: Place): AppThunk<Place> {
+  return (dispatch) => {
+    const place = dispatch(
+      savePlace({ ...partnerPlace, status: 'wishlist', onBucketList: false, notes: '', tags: [] }),
+    );
+    void dispatch(prefetchEvents(place));
+    return place;
+  };
 }

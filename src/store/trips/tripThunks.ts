@@ -8,6 +8,7 @@ import { getVenueIdentity } from '../../domain/trips/candidates';
 import { createAddPlaceEdit, editTrip } from '../../domain/trips/editing/editTrip';
 import { applyPlacePrivacy } from '../../domain/trips/stops';
 import { commitChanges } from '../atlas/commitChanges';
+import { prefetchEvents } from '../events/eventThunks';
 import { selectPlaces, selectPlacesById } from '../places/placeSelectors';
 import { savePlace } from '../places/placeThunks';
 import type { AppThunk } from '../types';
@@ -41,6 +42,8 @@ export function saveVenueToAtlas(venue: StopVenue): AppThunk<Place> {
     if (savedPlace) return savedPlace;
     const { city, country, countryCode } = reverseLookup(venue);
     const locality = { address: null, city: venue.city || city, country, countryCode };
-    return dispatch(savePlace(createDraftFromResult({ ...venue, ...locality })));
+    const place = dispatch(savePlace(createDraftFromResult({ ...venue, ...locality })));
+    void dispatch(prefetchEvents(place));
+    return place;
   };
 }
