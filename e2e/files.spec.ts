@@ -121,7 +121,7 @@ test('restores a backup on another phone, with a private place still private', a
 }) => {
   await device.launch({ places: [createPlace({ name: 'Secret Garden', isPrivate: true })] });
   await openSettingsPage(page, /^Export/);
-  const backupFile = await downloadFile(page, 'Save a backup');
+  const backupFile = await downloadFile(page, /^Save a backup/);
 
   const { page: otherPage } = await launchSecondDevice();
   await previewFile(otherPage, backupFile);

@@ -8,7 +8,7 @@ import { getDistanceKm, KM_PER_LATITUDE_DEGREE } from '../src/domain/geo/coordin
 import { normalizeText } from '../src/domain/text/normalizeText';
 import {
   estimateTownRadiusKm,
-  getLongitudeScale,
+  getBoundedLongitudeScale,
   TOWN_OUTSKIRTS_KM,
 } from '../src/domain/towns/townArea';
 import type { TownNameTable, TownTable } from '../src/domain/towns/townTables';
@@ -78,7 +78,7 @@ function isDistrict(town: SourceTown): boolean {
 
 function isNearBorder({ lat, lon, population, countryCode }: SourceTown): boolean {
   const latSpan = (estimateTownRadiusKm(population) + TOWN_OUTSKIRTS_KM) / KM_PER_LATITUDE_DEGREE;
-  const lonSpan = latSpan / getLongitudeScale(lat);
+  const lonSpan = latSpan / getBoundedLongitudeScale(lat);
   const codesAtCenter = iso1A2Codes([lon, lat]);
   const codesAround = iso1A2Codes([lon - lonSpan, lat - latSpan, lon + lonSpan, lat + latSpan]);
   return !codesAtCenter.includes(countryCode) || codesAround.length > codesAtCenter.length;

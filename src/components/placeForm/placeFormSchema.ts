@@ -10,6 +10,7 @@ import {
   MAX_TAG_LENGTH,
   PLACE_STATUSES,
 } from '../../domain/model/place';
+import { hasTag } from '../../domain/places/bulkEdit';
 import type { NamedPoint } from '../../domain/places/placeDraft';
 import { i18next } from '../../i18n';
 
@@ -40,8 +41,7 @@ function createAngleSchema(axis: keyof typeof MAX_DEGREES) {
 /** Returns `tags` with the trimmed `newTag`, unless it is blank or present in any letter case. */
 export function appendTag(tags: readonly string[], newTag: string): string[] {
   const tag = newTag.trim();
-  const isPresent = tags.some((other) => other.toLowerCase() === tag.toLowerCase());
-  return tag === '' || isPresent ? [...tags] : [...tags, tag];
+  return tag === '' || hasTag({ tags }, tag) ? [...tags] : [...tags, tag];
 }
 
 export const placeFormSchema = object({

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../geo/coordinates';
+import { RADIANS_PER_DEGREE, type Coordinates } from '../geo/coordinates';
 
 /** The smallest cell, in screen points. About the diameter of a marker. */
 const MIN_CELL_SIZE = 46;
@@ -10,7 +10,6 @@ const MARGIN_CELL_COUNT = 2;
 /** Clusters of adjacent cells whose centers are closer than this many cells would overlap. */
 const MERGE_DISTANCE_CELLS = 0.8;
 const MAX_MERCATOR_LAT = 85;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export interface Viewport extends Coordinates {
   latDelta: number;

@@ -4,12 +4,17 @@ export interface Coordinates {
 }
 
 const EARTH_RADIUS_KM = 6371.0088;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export const KM_PER_LATITUDE_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 export function isValidCoordinates({ lat, lon }: Coordinates): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+/** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos(lat * RADIANS_PER_DEGREE);
 }
 
 /** Great-circle distance by the haversine formula. */

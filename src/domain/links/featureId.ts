@@ -1,12 +1,11 @@
 import { s2 } from 's2js';
 
-import type { Coordinates } from '../geo/coordinates';
+import { RADIANS_PER_DEGREE, type Coordinates } from '../geo/coordinates';
 
 /** The separator is percent-encoded once in a query string and twice inside a consent link. */
 const FEATURE_ID_PATTERN =
   /(?:!1s|ftid(?:=|%3D))(0x[\da-f]{1,16})(?::|%(?:25)?3A)(0x[\da-f]{1,16})/gi;
 const CID_PATTERN = /[?&]cid=(\d{1,20})/;
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 /** A Google feature ID: an S2 cell near the place, and the place's own number (its "cid"). */
 function findFeatureId(link: string): { cellId: bigint; cid: bigint } | null {
@@ -29,5 +28,5 @@ export function getApproximateLocation(link: string): Coordinates | null {
   const cellId = findFeatureId(link)?.cellId;
   if (!cellId || !s2.cellid.valid(cellId)) return null;
   const { lat, lng } = s2.cellid.latLng(cellId);
-  return { lat: lat * DEGREES_PER_RADIAN, lon: lng * DEGREES_PER_RADIAN };
+  return { lat: lat / RADIANS_PER_DEGREE, lon: lng / RADIANS_PER_DEGREE };
 }

@@ -1,4 +1,9 @@
-import { getDistanceKm, KM_PER_LATITUDE_DEGREE, type Coordinates } from '../geo/coordinates';
+import {
+  getDistanceKm,
+  getLongitudeScale,
+  KM_PER_LATITUDE_DEGREE,
+  type Coordinates,
+} from '../geo/coordinates';
 import { getGoogleCid } from '../links/featureId';
 import { normalizeText } from '../text/normalizeText';
 
@@ -34,8 +39,8 @@ function haveDifferentCids(first: PlaceIdentity, second: PlaceIdentity): boolean
 /** Rows have fewer columns towards the poles, so that no cell is narrower than the radius. */
 function getCellKey({ lat, lon }: Coordinates, rowOffset = 0, columnOffset = 0): number {
   const row = Math.floor(lat / CELL_DEGREES) + rowOffset;
-  const polewardRadians = ((Math.abs(row) + 2) * CELL_DEGREES * Math.PI) / 180;
-  const columnCount = Math.max(1, Math.floor((360 * Math.cos(polewardRadians)) / CELL_DEGREES));
+  const polewardScale = getLongitudeScale((Math.abs(row) + 2) * CELL_DEGREES);
+  const columnCount = Math.max(1, Math.floor((360 * polewardScale) / CELL_DEGREES));
   const column = Math.floor(((lon + 180) / 360) * columnCount) + columnOffset;
   return row * MAX_COLUMN_COUNT + ((column + columnCount) % columnCount);
 }

@@ -14,7 +14,7 @@ export function createFieldEdit<Field extends Exclude<keyof EditableFields, 'tag
   return (place) => (place[field] === value ? null : { [field]: value });
 }
 
-export function hasTag({ tags }: Place, tag: string): boolean {
+export function hasTag({ tags }: { tags: readonly string[] }, tag: string): boolean {
   return tags.some((existingTag) => existingTag.toLowerCase() === tag.toLowerCase());
 }
 

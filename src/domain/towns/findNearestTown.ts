@@ -1,5 +1,5 @@
 import { type Coordinates, KM_PER_LATITUDE_DEGREE } from '../geo/coordinates';
-import { estimateTownRadiusKm, getLongitudeScale, TOWN_OUTSKIRTS_KM } from './townArea';
+import { estimateTownRadiusKm, getBoundedLongitudeScale, TOWN_OUTSKIRTS_KM } from './townArea';
 import { listTowns, type Town } from './towns';
 import { loadTownTable } from './townTables';
 
@@ -23,7 +23,7 @@ function getCellKey(row: number, column: number): number {
 /** Returns the keys of the cells that intersect the square of `radiusKm` around `center`. */
 function listCellKeys({ lat, lon }: Coordinates, radiusKm: number): number[] {
   const latSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
-  const lonSpan = latSpan / getLongitudeScale(lat);
+  const lonSpan = latSpan / getBoundedLongitudeScale(lat);
   const lastRow = (lat + latSpan) * CELLS_PER_DEGREE;
   const firstColumn = Math.floor((lon - lonSpan) * CELLS_PER_DEGREE);
   const lastColumn = (lon + lonSpan) * CELLS_PER_DEGREE;
@@ -68,7 +68,7 @@ function getEdgeDistance(point: Coordinates, lonScale: number, gridTown: GridTow
 
 function searchGrid(point: Coordinates, radiusKm: number, countryCode?: string): GridTown | null {
   const grid = (cachedGrid ??= buildGrid());
-  const lonScale = getLongitudeScale(point.lat);
+  const lonScale = getBoundedLongitudeScale(point.lat);
   let nearest: GridTown | null = null;
   let nearestDistance = radiusKm;
   for (const key of listCellKeys(point, radiusKm)) {

@@ -1,3 +1,5 @@
+import { getLongitudeScale } from '../geo/coordinates';
+
 const URBAN_INHABITANTS_PER_SQUARE_KM = 6_000;
 /** Bounds the width of an area near the poles. */
 const MIN_LONGITUDE_SCALE = 0.1;
@@ -10,7 +12,6 @@ export function estimateTownRadiusKm(population: number): number {
   return Math.sqrt(population / URBAN_INHABITANTS_PER_SQUARE_KM / Math.PI);
 }
 
-/** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
-export function getLongitudeScale(lat: number): number {
-  return Math.max(MIN_LONGITUDE_SCALE, Math.cos((lat * Math.PI) / 180));
+export function getBoundedLongitudeScale(lat: number): number {
+  return Math.max(MIN_LONGITUDE_SCALE, getLongitudeScale(lat));
 }

@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 
 import type { Stop, StopVenue, Trip, TripDay } from '../model/trip';
+import { toSingleLine } from '../text/toSingleLine';
 import { getArrivalInstant } from './schedule';
 import { MS_PER_MINUTE } from './time';
 
@@ -18,11 +19,6 @@ function formatDateTime(instant: Date): string {
   return instant.toISOString().replace(/\.\d+/, '');
 }
 
-/** ical.js escapes a line feed but not a carriage return, which would end the property. */
-function toSingleLine(text: string): string {
-  return text.replace(/\s+/g, ' ');
-}
-
 function createEvent(day: TripDay, stop: Stop, venue: StopVenue, options: CalendarOptions) {
   const start = getArrivalInstant(day, stop);
   const durationMs = Math.max(stop.stayMinutes, MIN_EVENT_MINUTES) * MS_PER_MINUTE;
@@ -31,6 +27,7 @@ function createEvent(day: TripDay, stop: Stop, venue: StopVenue, options: Calend
     ['dtstamp', {}, 'date-time', formatDateTime(options.createdAt)],
     ['dtstart', {}, 'date-time', formatDateTime(start)],
     ['dtend', {}, 'date-time', formatDateTime(new Date(start.getTime() + durationMs))],
+    // ical.js escapes a line feed but not a carriage return, which would end the property.
     ['summary', {}, 'text', toSingleLine(options.formatSummary(stop, venue))],
     ['location', {}, 'text', toSingleLine([venue.name, venue.city].filter(Boolean).join(', '))],
     ['geo', {}, 'float', [venue.lat, venue.lon]],

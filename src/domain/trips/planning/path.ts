@@ -1,7 +1,12 @@
 import { encode } from '@mapbox/polyline';
 import simplify from 'simplify-js';
 
-import { type Coordinates, getDistanceKm, KM_PER_LATITUDE_DEGREE } from '../../geo/coordinates';
+import {
+  type Coordinates,
+  getDistanceKm,
+  getLongitudeScale,
+  KM_PER_LATITUDE_DEGREE,
+} from '../../geo/coordinates';
 import type { Route } from '../provider';
 
 /** A point of a road, with the driving time and distance from the start of its path. */
@@ -103,7 +108,7 @@ export function joinPaths(first: Path, second: Path): Path {
 
 /** Finds the nearest point in a plane tangent at `position`, which is exact enough within 50 km. */
 export function projectOntoPath(path: Path, position: Coordinates): Projection {
-  const lonScale = Math.cos((position.lat * Math.PI) / 180);
+  const lonScale = getLongitudeScale(position.lat);
   let from = path[0];
   let offsetMinutes = from.minutes;
   let minSquaredDegrees = Infinity;

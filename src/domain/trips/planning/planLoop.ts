@@ -1,4 +1,10 @@
-import { type Coordinates, getDistanceKm, KM_PER_LATITUDE_DEGREE } from '../../geo/coordinates';
+import {
+  type Coordinates,
+  getDistanceKm,
+  getLongitudeScale,
+  isValidCoordinates,
+  KM_PER_LATITUDE_DEGREE,
+} from '../../geo/coordinates';
 import type { Waypoint } from '../../model/trip';
 import type { Town, TripDataProvider } from '../provider';
 import {
@@ -19,11 +25,11 @@ const MAX_ATTEMPT_COUNT = 3;
 
 function listProbes({ lat, lon }: Coordinates): Coordinates[] {
   const latRadius = LOOP_RADIUS_KM / KM_PER_LATITUDE_DEGREE;
-  const lonRadius = latRadius / Math.cos((lat * Math.PI) / 180);
+  const lonRadius = latRadius / getLongitudeScale(lat);
   return Array.from({ length: BEARING_COUNT }, (_, index) => {
     const bearing = (2 * Math.PI * index) / BEARING_COUNT;
     return { lat: lat + latRadius * Math.cos(bearing), lon: lon + lonRadius * Math.sin(bearing) };
-  }).filter((probe) => Math.abs(probe.lat) <= 90 && Math.abs(probe.lon) <= 180);
+  }).filter(isValidCoordinates);
 }
 
 function isOneLegApart(first: Coordinates, second: Coordinates): boolean {

@@ -1,12 +1,12 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { SheetSurface } from '../../../components/SheetSurface';
 import { StepIndicator } from '../../../components/StepIndicator';
 import type { Place } from '../../../domain/model/place';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { MIN_TOUCH_SIZE, spacing } from '../../../styles/tokens';
 import { ComparisonQuestion } from './ComparisonQuestion';
 import { ComparisonResult } from './ComparisonResult';
@@ -40,14 +40,7 @@ export function ComparisonSheet({
 
   // Android's back button undoes an answer between questions; elsewhere it closes the sheet.
   const isBetweenQuestions = reference !== undefined && answerCount > 0;
-  useEffect(() => {
-    if (!isBetweenQuestions) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      undoAnswer();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isBetweenQuestions, undoAnswer]);
+  useBackButton(isBetweenQuestions, undoAnswer);
 
   const header = (
     <View style={styles.header}>
