@@ -161,3 +161,14 @@ test('adds places from place data when signed in, and drops them offline', async
   await device.setOnline(false);
   await expect(page.getByRole('checkbox')).toHaveCount(1);
 });
+
+test('shows where a new venue is, and selects it from there', async ({ page, device }) => {
+  await openDateIdeas(device, { accountEmail: createEmail() });
+  await page
+    .getByRole('button', { name: /^Where is / })
+    .first()
+    .click();
+  await expect(page.getByRole('dialog').getByText(/^38\.\d+, -7\d\.\d+$/)).toBeVisible();
+  await pressButton(page, 'Choose for this date');
+  await expect(page.getByRole('button', { name: 'Plan it (1)' })).toBeVisible();
+});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getRegionAround } from '../../adapters/map/region';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { Place } from '../../domain/model/place';
+import type { PlaceFields } from '../../domain/model/place';
 import { formatLocality } from '../../i18n/formatters';
 import { radius, spacing } from '../../styles/tokens';
 import { Badge } from '../Badge';
@@ -18,7 +18,7 @@ const MAP_HEIGHT = 150;
 const COORDINATE_DECIMALS = 5;
 
 interface LocationSectionProps {
-  place: Place;
+  place: PlaceFields;
   isPartner?: boolean;
   action?: ButtonAction;
 }
@@ -27,7 +27,7 @@ export function LocationSection({ place, isPartner = false, action }: LocationSe
   const { t } = useTranslation('place');
   const { isDark } = useTheme();
   const { MapView, MapMarker, isMapAvailable } = useAdapters();
-  const { id, name, lat, lon, category, status, address, isApproximate } = place;
+  const { name, lat, lon, category, status, address, isApproximate } = place;
   const coordinateText = [lat, lon].map((angle) => angle.toFixed(COORDINATE_DECIMALS)).join(', ');
   const [firstLine, ...otherLines] = [address, formatLocality(place), coordinateText].filter(
     Boolean,
@@ -48,7 +48,7 @@ export function LocationSection({ place, isPartner = false, action }: LocationSe
               style={styles.map}
             >
               <MapMarker
-                id={id}
+                id="location"
                 lat={lat}
                 lon={lon}
                 accessibilityLabel={t('location.pin')}

@@ -52,6 +52,12 @@ export const dates = {
     sampleData: 'New places: Sample data',
     credit: 'New places: © OpenStreetMap contributors',
   },
+  venue: {
+    open: 'Where is {{name}}?',
+    directions: 'Directions',
+    add: 'Choose for this date',
+    remove: 'Leave out of this date',
+  },
   center: {
     change: 'Change where to look',
     title: 'Where should we look?',

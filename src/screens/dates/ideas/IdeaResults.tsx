@@ -26,6 +26,7 @@ import { IdeaRows } from './IdeaRows';
 import { useDateVenues } from './useDateVenues';
 import { useIdeaSelection } from './useIdeaSelection';
 import { VenueNote } from './VenueNote';
+import { VenueSheet } from './VenueSheet';
 
 const WIDENING_FACTOR = 3;
 
@@ -44,6 +45,7 @@ export function IdeaResults({ header, center, criteria, onChangeCriteria }: Idea
   const [shuffleCount, setShuffleCount] = useState(0);
   /** The ideas that the plan sheet offers while it is open. */
   const [offeredIdeas, setOfferedIdeas] = useState<readonly DateIdea[] | null>(null);
+  const [venueSheet, setVenueSheet] = useState<{ idea: DateIdea; isVisible: boolean } | null>(null);
 
   const { status, venues, retry } = useDateVenues(center, criteria);
   const search = useMemo(() => ({ center, criteria, venues }), [center, criteria, venues]);
@@ -97,11 +99,24 @@ export function IdeaResults({ header, center, criteria, onChangeCriteria }: Idea
           action={canShuffle ? shuffleAction : undefined}
         />
       )}
-      <IdeaRows ideas={ideas} selection={selection} />
+      <IdeaRows
+        ideas={ideas}
+        selection={selection}
+        onOpenVenue={(idea) => setVenueSheet({ idea, isVisible: true })}
+      />
       {status === 'loading' && ideas.length < IDEA_COUNT && (
         <SkeletonRows rowCount={IDEA_COUNT - ideas.length} />
       )}
       <VenueNote status={status} onRetry={retry} />
+      {venueSheet && (
+        <VenueSheet
+          venue={venueSheet.idea.place}
+          isVisible={venueSheet.isVisible}
+          isSelected={selection.hasIdea(venueSheet.idea)}
+          onToggle={() => selection.toggleIdea(venueSheet.idea)}
+          onClose={() => setVenueSheet({ ...venueSheet, isVisible: false })}
+        />
+      )}
       <PlanSheet
         ideas={offeredIdeas}
         selection={selection}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { PlaceRow } from '../../../components/PlaceRow';
 import type { DateIdea } from '../../../domain/dateIdeas/suggestDateIdeas';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
@@ -16,9 +17,11 @@ interface IdeaRowProps {
   idea: DateIdea;
   isSelected: boolean;
   onToggle: (idea: DateIdea) => void;
+  /** Adds a button to an idea from place data. */
+  onOpenVenue?: (idea: DateIdea) => void;
 }
 
-export function IdeaRow({ idea, isSelected, onToggle }: IdeaRowProps) {
+export function IdeaRow({ idea, isSelected, onToggle, onOpenVenue }: IdeaRowProps) {
   const { t } = useTranslation('dates');
   const { formatDistance, formatScore, formatClockTime } = useFormatters();
   const styles = useStyles();
@@ -47,6 +50,17 @@ export function IdeaRow({ idea, isSelected, onToggle }: IdeaRowProps) {
           <Badge label={t('favorite')} icon="heart" tone="accent" />
         ) : (
           <Badge label={t('new')} icon="sparkles" />
+        )
+      }
+      action={
+        onOpenVenue &&
+        idea.reason === 'placeData' && (
+          <IconButton
+            icon="map-outline"
+            color="primary"
+            label={t('venue.open', { name: idea.place.name })}
+            onPress={() => onOpenVenue(idea)}
+          />
         )
       }
       isSelected={isSelected}
