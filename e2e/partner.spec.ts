@@ -175,3 +175,18 @@ test('a place that both have ranked shows both scores', async ({ device, launchS
   );
   await expect(getRow(page, 'Lantern')).toHaveAccessibleName(/you scored it 1\.0 Score 10\.0/);
 });
+
+test('the map flags an invite, then leads to the partner’s places', async ({ page, device }) => {
+  const [sender, recipient] = [await createAccountClient('Sender'), await createAccountClient()];
+  await sender.sendRequest('POST', '/partner/invite', { email: recipient.email });
+  await device.launch({ accountEmail: recipient.email });
+  const inviteDot = page.getByRole('img', { name: /invite is waiting/ });
+  await expect(inviteDot).toBeVisible();
+
+  await pressButton(page, 'Settings');
+  await pressButton(page, /Accept the invite/);
+  await pressButton(page, 'Back');
+  await expect(inviteDot).toBeHidden();
+  await pressButton(page, 'Your partner’s places');
+  await expect(page.getByText('Nothing shared yet')).toBeVisible();
+});

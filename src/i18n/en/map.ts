@@ -1,6 +1,12 @@
 export const map = {
   mapLabel: 'Map of your places',
   settings: 'Settings',
+  settingsAlerts: {
+    expired: 'Sign in again in Settings to keep syncing',
+    failed: 'Sync isn’t working. See Settings',
+    invite: 'A partner invite is waiting in Settings',
+  },
+  partnerPlaces: 'Your partner’s places',
   showList: 'Show list',
   showMap: 'Show map',
   showOffscreen_one: 'Show 1 place elsewhere',

@@ -17,6 +17,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectStartRegion } from '../../store/map/mapSelectors';
 import { mapMoved } from '../../store/map/mapSlice';
 import { selectPartnerPlace, selectPlace } from '../../store/places/placeSelectors';
+import { selectPartner } from '../../store/session/sessionSelectors';
 import { spacing } from '../../styles/tokens';
 import { ClusterSheet } from './ClusterSheet';
 import { EmptyAtlasCard } from './EmptyAtlasCard';
@@ -54,6 +55,7 @@ export function AtlasMap(props: AtlasMapProps) {
   const { position, locate } = useLocate();
   const region = useAppSelector(selectStartRegion);
   const [initialRegion] = useState(region);
+  const hasPartner = useAppSelector((state) => selectPartner(state) !== null);
   const isAtlasEmpty = useAppSelector(
     ({ atlas, partner }) => atlas.place.size + partner.place.size === 0,
   );
@@ -112,6 +114,14 @@ export function AtlasMap(props: AtlasMapProps) {
             <OffscreenPlacesChip places={places} mapRef={mapRef} />
           )}
           <View style={styles.buttons}>
+            {hasPartner && !selectedPlace && (
+              <IconButton
+                variant="floating"
+                icon="people"
+                label={t('partnerPlaces')}
+                onPress={() => navigation.navigate('PartnerLocations')}
+              />
+            )}
             <IconButton variant="floating" icon="list" label={t('showList')} onPress={onShowList} />
             <IconButton
               variant="floating"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,6 +14,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { spacing } from '../../styles/tokens';
 import { MapSuggestions, type SuggestionHandlers } from './MapSuggestions';
+import { SettingsButton } from './SettingsButton';
 
 const FULL_LABEL_MIN_WIDTH = 385;
 
@@ -28,7 +28,6 @@ interface MapSearchProps extends SuggestionHandlers {
 export function MapSearch({ top, isOpen, onOpenChange, ...handlers }: MapSearchProps) {
   const { t } = useTranslation('map');
   const styles = useStyles();
-  const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < FULL_LABEL_MIN_WIDTH;
   const inputRef = useRef<TextInput>(null);
@@ -56,12 +55,11 @@ export function MapSearch({ top, isOpen, onOpenChange, ...handlers }: MapSearchP
           onFocus={() => onOpenChange(true)}
           style={styles.field}
         />
-        <IconButton
-          variant="floating"
-          icon={isOpen ? 'close' : 'settings-outline'}
-          label={t(isOpen ? 'search.close' : 'settings')}
-          onPress={isOpen ? close : () => navigation.navigate('Settings')}
-        />
+        {isOpen ? (
+          <IconButton variant="floating" icon="close" label={t('search.close')} onPress={close} />
+        ) : (
+          <SettingsButton />
+        )}
       </View>
       {isOpen && (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.suggestions}>

@@ -15,3 +15,10 @@ export function selectSyncStatus({ session }: RootState): SyncStatus {
   if (session.syncOutcome !== 'succeeded') return session.syncOutcome;
   return session.pendingCount > 0 ? 'waiting' : 'synced';
 }
+
+/** Returns the most urgent state that the user can only resolve in Settings. */
+export function selectSettingsAlert(state: RootState): 'expired' | 'failed' | 'invite' | null {
+  const status = selectSyncStatus(state);
+  if (status === 'expired' || status === 'failed') return status;
+  return state.session.partnership?.incomingInvites.length ? 'invite' : null;
+}
