@@ -23,7 +23,7 @@ const createMany = (count, create) =>
   Array.from({ length: count }, (_, index) => create(`${create.name} ${index}`));
 const createWish = (name) => createPlaceAt(name, 2);
 
-function suggest({ places = [], partnerPlaces = [], venues = [] }, shuffleCount = 0) {
+function suggestIdeas({ places = [], partnerPlaces = [], venues = [] }, shuffleCount = 0) {
   const sources = { places, partnerPlaces, venues, getScore: (place) => place.score };
   return pickDateIdeas(listDateCandidates(sources, CENTER, CRITERIA), shuffleCount);
 }
@@ -39,9 +39,9 @@ it.each([
   [1, 1, 1, 1],
   [0, 0, 0, 0],
 ])(
-  'from %i favorites and %i wishes, picks %i and %i',
+  'from %i favorites and %i wishlist places, picks %i and %i',
   (favoriteCount, wishCount, ...expectedCounts) => {
-    const ideas = suggest({
+    const ideas = suggestIdeas({
       places: [...createMany(favoriteCount, createFavorite), ...createMany(wishCount, createWish)],
     });
     const countReason = (reason) => ideas.filter((idea) => idea.reason === reason).length;
@@ -51,22 +51,26 @@ it.each([
 
 it('counts a score of 7.0 as a favorite, and offers no visited place below it', () => {
   expect(
-    listNames(suggest({ places: [createFavorite('Low', 6.9), createFavorite('Edge', 7)] })),
+    listNames(suggestIdeas({ places: [createFavorite('Low', 6.9), createFavorite('Edge', 7)] })),
   ).toEqual(['Edge']);
 });
 
 it('leaves out places beyond the radius', () => {
   expect(
-    listNames(suggest({ places: [createPlaceAt('Inside', 4.99), createPlaceAt('Outside', 5.01)] })),
+    listNames(
+      suggestIdeas({ places: [createPlaceAt('Inside', 4.99), createPlaceAt('Outside', 5.01)] }),
+    ),
   ).toEqual(['Inside']);
 });
 
 it('leaves out categories that do not suit the vibe', () => {
-  expect(suggest({ places: [createPlaceAt('Gallery', 1, { category: 'Museum' })] })).toEqual([]);
+  expect(suggestIdeas({ places: [createPlaceAt('Gallery', 1, { category: 'Museum' })] })).toEqual(
+    [],
+  );
 });
 
 it('orders new places: both wishlists, own wishlist, place data', () => {
-  const ideas = suggest({
+  const ideas = suggestIdeas({
     places: [createPlaceAt('Own', 1), createPlaceAt('Shared', 4)],
     partnerPlaces: [createPlaceAt('Shared', 4), createPlaceAt('Partner only', 1)],
     venues: [createVenue('Venue')],
@@ -80,11 +84,11 @@ it('orders new places: both wishlists, own wishlist, place data', () => {
 
 it('does not offer a venue as new when the user has visited and disliked it', () => {
   const disliked = { ...createFavorite('Disliked', 2), externalId: 'Venue' };
-  expect(suggest({ places: [disliked], venues: [createVenue('Venue')] })).toEqual([]);
+  expect(suggestIdeas({ places: [disliked], venues: [createVenue('Venue')] })).toEqual([]);
 });
 
 it('shows other places after a shuffle', () => {
   const places = [...createMany(6, createFavorite), ...createMany(4, createWish)];
-  const names = [...listNames(suggest({ places })), ...listNames(suggest({ places }, 1))];
+  const names = [...listNames(suggestIdeas({ places })), ...listNames(suggestIdeas({ places }, 1))];
   expect(new Set(names).size).toBe(10);
 });

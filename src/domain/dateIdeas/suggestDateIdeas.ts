@@ -63,21 +63,21 @@ function listFavorites(nearby: Nearby<Place>[], getScore: DateSources['getScore'
     .sort((first, second) => second.score - first.score);
 }
 
-function listWishes(nearby: Nearby<Place>[], partnerNearby: Nearby<Place>[]): DateIdea[] {
-  const ownWishes = nearby
+function listWishlistIdeas(nearby: Nearby<Place>[], partnerNearby: Nearby<Place>[]): DateIdea[] {
+  const ownWishlist = nearby
     .filter(({ place }) => place.status === 'wishlist')
     .sort((first, second) => first.distanceKm - second.distanceKm);
-  const ownIndex = new DuplicateIndex(ownWishes.map(({ place }) => place));
+  const ownIndex = new DuplicateIndex(ownWishlist.map(({ place }) => place));
   const sharedPlaces = new Set(
     partnerNearby
       .filter(({ place }) => place.status === 'wishlist')
       .map(({ place }) => ownIndex.find(place)),
   );
   return [
-    ...ownWishes
+    ...ownWishlist
       .filter(({ place }) => sharedPlaces.has(place))
       .map((item) => ({ ...item, reason: 'bothWishlists' as const })),
-    ...ownWishes
+    ...ownWishlist
       .filter(({ place }) => !sharedPlaces.has(place))
       .map((item) => ({ ...item, reason: 'wishlist' as const })),
   ];
@@ -110,7 +110,7 @@ export function listDateCandidates(
       getScore,
     ),
     unvisited: [
-      ...listWishes(nearby, listNearby(partnerPlaces, center, criteria)),
+      ...listWishlistIdeas(nearby, listNearby(partnerPlaces, center, criteria)),
       ...listUnsavedVenues(sources, center, criteria),
     ],
   };

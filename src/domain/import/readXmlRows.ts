@@ -37,10 +37,10 @@ function listExtendedData(placemark: XmlElement): Field[] {
 }
 
 function getLayerName(ancestors: readonly XmlElement[]): string | undefined {
-  const folder = ancestors.at(-1);
+  const parent = ancestors.at(-1);
   // My Maps names a layer after the spreadsheet that it was imported from.
-  const name = getChildText(folder, 'name').replace(/\.(csv|xlsx|kml|kmz|gpx)$/i, '');
-  return folder?.name === 'Folder' && !UNNAMED_LAYER_PATTERN.test(name) ? name : undefined;
+  const name = getChildText(parent, 'name').replace(/\.(csv|xlsx|kml|kmz|gpx)$/i, '');
+  return parent?.name === 'Folder' && !UNNAMED_LAYER_PATTERN.test(name) ? name : undefined;
 }
 
 function readPlacemark(placemark: XmlElement, ancestors: readonly XmlElement[]): XmlRecord {

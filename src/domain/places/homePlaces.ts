@@ -9,15 +9,15 @@ function getMedian(values: number[]): number {
   return values.sort((first, second) => first - second)[values.length >> 1] ?? 0;
 }
 
-function listPlacesInBusiestCity(places: readonly Place[]): readonly Place[] {
+function listPlacesInTopCity(places: readonly Place[]): readonly Place[] {
   const getCityKey = ({ city, countryCode }: Place) => city && `${city} ${countryCode}`;
-  const [busiest] = countValues(places.map(getCityKey));
-  return busiest ? places.filter((place) => getCityKey(place) === busiest.value) : places;
+  const [topCity] = countValues(places.map(getCityKey));
+  return topCity ? places.filter((place) => getCityKey(place) === topCity.value) : places;
 }
 
 /** Returns the places that a first view shows: the central ones of the city with the most. */
 export function listHomePlaces(places: readonly Place[]): Place[] {
-  const cityPlaces = listPlacesInBusiestCity(places);
+  const cityPlaces = listPlacesInTopCity(places);
   const center = {
     lat: getMedian(cityPlaces.map(({ lat }) => lat)),
     lon: getMedian(cityPlaces.map(({ lon }) => lon)),

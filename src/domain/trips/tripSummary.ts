@@ -12,7 +12,9 @@ function getEndDate(trip: Trip): string {
 
 /** A trip in progress is upcoming. Upcoming trips come soonest first, and past ones latest first. */
 export function groupTrips(trips: readonly Trip[], today: string) {
-  const sortedTrips = [...trips].sort((a, b) => a.startDate.localeCompare(b.startDate));
+  const sortedTrips = [...trips].sort((first, second) =>
+    first.startDate.localeCompare(second.startDate),
+  );
   return {
     upcoming: sortedTrips.filter((trip) => getEndDate(trip) >= today),
     past: sortedTrips.filter((trip) => getEndDate(trip) < today).reverse(),
@@ -30,5 +32,7 @@ export function findNearestDay(trip: Trip, position: Coordinates): TripDay | und
         ...day.stops.map((stop) => stop.venue),
       ].map((point) => (point ? getDistanceKm(point, position) : Number.MAX_VALUE)),
     );
-  return [...trip.days].sort((a, b) => getDayDistanceKm(a) - getDayDistanceKm(b))[0];
+  return [...trip.days].sort(
+    (first, second) => getDayDistanceKm(first) - getDayDistanceKm(second),
+  )[0];
 }

@@ -78,7 +78,7 @@ export function RestorePreview({ backup, onRestored, onPickFile }: RestorePrevie
   const names = deletedNames.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
   const unlistedCount = deletedNames.length - MAX_LISTED_NAME_COUNT;
 
-  function restore() {
+  function confirmRestore() {
     dispatch(restoreBackup(backup, { revivesDeleted }));
     showToast({ message: t('restore.restored') });
     onRestored();
@@ -103,7 +103,7 @@ export function RestorePreview({ backup, onRestored, onPickFile }: RestorePrevie
             icon="checkmark"
             label={t('restore.restore')}
             isDisabled={restoredRows.length === 0 && !revivesDeleted}
-            onPress={() => runAction(restore)}
+            onPress={() => runAction(confirmRestore)}
           />
         )
       }

@@ -39,7 +39,7 @@ export function TripPlannerScreen({ navigation, route }: StackScreenProps<'TripP
     editor.startEditing(day ? dispatch(addPlaceToDay(trip, day.index, firstPlace)) : trip);
   }
 
-  function save(trip: Trip) {
+  function saveDraft(trip: Trip) {
     runAction(() => {
       dispatch(saveTrip(trip));
       navigation.setParams({ tripId: trip.id });
@@ -49,7 +49,7 @@ export function TripPlannerScreen({ navigation, route }: StackScreenProps<'TripP
     });
   }
 
-  function remove(trip: Trip) {
+  function removeTrip(trip: Trip) {
     runAction(() => {
       dispatch(deleteTrip(trip.id));
       showToast({ message: t('itinerary.deleted'), onUndo: () => dispatch(saveTrip(trip)) });
@@ -59,7 +59,9 @@ export function TripPlannerScreen({ navigation, route }: StackScreenProps<'TripP
   }
 
   if (editor.trip) {
-    return <Itinerary trip={editor.trip} editor={editor} onSave={save} onDelete={remove} />;
+    return (
+      <Itinerary trip={editor.trip} editor={editor} onSave={saveDraft} onDelete={removeTrip} />
+    );
   }
   if (tripId) {
     return (

@@ -8,6 +8,7 @@ import { formatCalendarDate } from '../../domain/calendarDate';
 import type { Place } from '../../domain/model/place';
 import type { Rank } from '../../domain/ranking/rankings';
 import type { StackScreenProps } from '../../navigation/routes';
+import { selectDatePlan } from '../../store/dates/datePlanSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPlace } from '../../store/places/placeSelectors';
 import { selectRank } from '../../store/ranking/rankingSelectors';
@@ -25,7 +26,7 @@ export function LogVisitScreen({ navigation, route }: StackScreenProps<'LogVisit
   const place = useAppSelector((state) => selectPlace(state, placeId));
   const rank = useAppSelector((state) => selectRank(state, placeId), shallowEqual);
   const plannedFor = useAppSelector(
-    (state) => datePlanId && state.atlas.datePlan.get(datePlanId)?.plannedFor,
+    (state) => datePlanId && selectDatePlan(state, datePlanId)?.plannedFor,
   );
 
   if (!place) return <MissingVisit title={t('visit.logTitle')} />;

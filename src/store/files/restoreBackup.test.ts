@@ -29,7 +29,7 @@ async function createBackup(device) {
   return readBackupText(device, device.adapters.files.sharedFiles.at(-1).content);
 }
 
-function restore({ dispatch }, backup, revivesDeleted = false) {
+function restoreOnDevice({ dispatch }, backup, revivesDeleted = false) {
   dispatch(restoreBackup(backup, { revivesDeleted }));
 }
 
@@ -53,7 +53,7 @@ async function loadDeviceData({ adapters }) {
 
 test('opens a backup made by version 1.0', async () => {
   const device = await createTestStore();
-  restore(device, await readBackupText(device, VERSION_1_BACKUP));
+  restoreOnDevice(device, await readBackupText(device, VERSION_1_BACKUP));
 
   const { atlas, importQueue, previousNotes } = await loadDeviceData(device);
   const expected = JSON.parse(VERSION_1_BACKUP);
@@ -67,7 +67,7 @@ test('reproduces the whole atlas on an empty device, and again changes nothing',
   await fc.assert(
     fc.asyncProperty(fc.array(placeArbitrary), fc.nat(3), async (places, deletedCount) => {
       const source = await createTestStore({ places });
-      restore(source, await readBackupText(source, VERSION_1_BACKUP));
+      restoreOnDevice(source, await readBackupText(source, VERSION_1_BACKUP));
       const visits = places.map(({ id, notes }) => createVisit({ placeId: id, note: notes }));
       source.dispatch(commitChanges(visits.map((visit) => createUpsert('visit', visit))));
       source.dispatch(deletePlaces(places.slice(0, deletedCount).map(({ id }) => id)));
@@ -75,7 +75,7 @@ test('reproduces the whole atlas on an empty device, and again changes nothing',
 
       const backup = await createBackup(source);
       const target = await createTestStore();
-      restore(target, backup);
+      restoreOnDevice(target, backup);
 
       expect(await loadDeviceData(target)).toEqual(await loadDeviceData(source));
       expect(target.dispatch(previewRestore(backup))).toMatchObject({
@@ -92,7 +92,7 @@ test('reproduces the whole atlas on an empty device, and again changes nothing',
 test('keeps a record that was edited after the backup', async () => {
   const device = await createBackedUpDevice();
   device.dispatch(updatePlace(device.place.id, { notes: 'Newer' }));
-  restore(device, device.backup);
+  restoreOnDevice(device, device.backup);
   expect(selectPlaces(device.getState())).toMatchObject([{ notes: 'Newer' }]);
 });
 
@@ -100,7 +100,7 @@ test('keeps the time of a restored record, so that newer edits win in sync', asy
   const { backup, place } = await createBackedUpDevice();
   const target = await createTestStore();
   advanceClock(target, 60);
-  restore(target, backup);
+  restoreOnDevice(target, backup);
   const { updatedAt } = backup.records.find(({ type }) => type === 'place');
   expect(target.repositories.records.findRecord('place', place.id).updatedAt).toBe(updatedAt);
 });
@@ -108,7 +108,7 @@ test('keeps the time of a restored record, so that newer edits win in sync', asy
 test('leaves deleted records deleted by default', async () => {
   const device = await createBackedUpDevice();
   device.dispatch(deletePlaces([device.place.id]));
-  restore(device, device.backup);
+  restoreOnDevice(device, device.backup);
   expect(device.getState().atlas).toMatchObject({ place: new Map(), visit: new Map() });
 });
 
@@ -117,7 +117,7 @@ test('revives deleted records on request, with a new updatedAt', async () => {
   device.dispatch(deletePlaces([device.place.id]));
   advanceClock(device, 1);
   const restoreTime = device.adapters.clock.now().getTime();
-  restore(device, device.backup, true);
+  restoreOnDevice(device, device.backup, true);
   expect(device.getState().atlas.visit.size).toBe(1);
   expect(
     device.repositories.records.findRecord('place', device.place.id).updatedAt,
@@ -134,7 +134,7 @@ test('restores a place as private when the device holds only its retraction', as
     updatedAt: 4e12,
     ...retraction,
   });
-  restore(target, backup);
+  restoreOnDevice(target, backup);
   expect(selectPlaces(target.getState())).toEqual([{ ...place, isPrivate: true }]);
   expect(target.repositories.outbox.listPending(0, 10)).toEqual([]);
 });
@@ -143,7 +143,7 @@ test('keeps a place private when the backup holds a newer public version', async
   const source = await createBackedUpDevice();
   const target = await createTestStore({ places: [{ ...source.place, isPrivate: true }] });
   source.dispatch(updatePlace(source.place.id, { notes: 'Newer' }));
-  restore(target, await createBackup(source));
+  restoreOnDevice(target, await createBackup(source));
   expect(selectPlaces(target.getState())).toMatchObject([{ notes: 'Newer', isPrivate: true }]);
 });
 
@@ -153,7 +153,7 @@ test('applies a retraction from the backup to a newer public record', async () =
   const target = await createTestStore({ places: [source.place] });
   advanceClock(target, 60);
   target.dispatch(updatePlace(source.place.id, { notes: 'Newer' }));
-  restore(target, await createBackup(source));
+  restoreOnDevice(target, await createBackup(source));
   expect(selectPlaces(target.getState())).toMatchObject([{ notes: 'Newer', isPrivate: true }]);
 });
 
@@ -163,7 +163,7 @@ test('does not queue a row that was resolved after the backup', async () => {
   const backup = await createBackup(device);
   const [{ id, fields }] = batch.queuedImports;
   device.dispatch(resolveQueuedImport(id, { ...fields, lat: 48, lon: 16 }));
-  restore(device, backup);
+  restoreOnDevice(device, backup);
   expect(device.getState().importQueue.size).toBe(0);
 });
 

@@ -6,8 +6,10 @@ import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
 import { selectRank } from '../ranking/rankingSelectors';
 import type { RootState } from '../types';
 
+type PlaceFinder = (otherPlace: Place) => Place | undefined;
+
 /** Results are kept per place, so one edit in the other atlas costs one look-up. */
-function createPlaceFinder(places: readonly Place[]) {
+function createPlaceFinder(places: readonly Place[]): PlaceFinder {
   const index = new DuplicateIndex(places);
   return weakMapMemoize((otherPlace: Place) => index.find(otherPlace));
 }
@@ -31,10 +33,12 @@ export function selectOwnRank(state: RootState, partnerPlace: Place) {
   return ownPlace && selectRank(state, ownPlace.id);
 }
 
+function areBothOnWishlist(partnerPlace: Place, findOwnPlace: PlaceFinder): boolean {
+  return partnerPlace.status === 'wishlist' && findOwnPlace(partnerPlace)?.status === 'wishlist';
+}
+
 export function selectIsOnBothWishlists(state: RootState, partnerPlace: Place): boolean {
-  return (
-    partnerPlace.status === 'wishlist' && selectOwnPlace(state, partnerPlace)?.status === 'wishlist'
-  );
+  return areBothOnWishlist(partnerPlace, selectOwnPlaceFinder(state));
 }
 
 export const selectNewestPartnerPlaces = createSelector(
@@ -49,8 +53,5 @@ export const selectNewestPartnerPlaces = createSelector(
 /** The partner's places that are on both wishlists, newest first. */
 export const selectSharedWishlist = createSelector(
   [selectNewestPartnerPlaces, selectOwnPlaceFinder],
-  (places, findOwnPlace) =>
-    places.filter(
-      (place) => place.status === 'wishlist' && findOwnPlace(place)?.status === 'wishlist',
-    ),
+  (places, findOwnPlace) => places.filter((place) => areBothOnWishlist(place, findOwnPlace)),
 );

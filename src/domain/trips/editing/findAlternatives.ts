@@ -66,7 +66,7 @@ export async function findAlternatives(
     const nearbyPlaces = places.filter((place) => isWithinKm(place, center, radiusKm + 1));
     const candidates = createListedCandidates(venues, openAt, nearbyPlaces)
       .filter(({ keys }) => !keys.some((key) => usedKeys.has(key)))
-      .sort((a, b) => getNetScore(b) - getNetScore(a))
+      .sort((first, second) => getNetScore(second) - getNetScore(first))
       .slice(0, MAX_ALTERNATIVE_COUNT);
     alternatives = { candidates, source };
     if (candidates.length >= MIN_ALTERNATIVE_COUNT) break;
@@ -88,7 +88,7 @@ export function listSavedAlternatives(selection: SlotSelection, places: readonly
   return places
     .filter((place) => !usedPlaceIds.has(place.id) && suitsKind(place.category, kind))
     .map((place) => ({ place, distanceKm: getDistanceKm(center, place) }))
-    .sort((a, b) => a.distanceKm - b.distanceKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm)
     .slice(0, MAX_SAVED_ALTERNATIVE_COUNT)
     .map(({ place }) => place);
 }

@@ -71,13 +71,13 @@ export function recomputeTrip(trip: Trip, previousTrip: Trip | null, places: Pla
   const knownDrives = new Map(
     (previousTrip ? listDrives(previousTrip) : []).map(({ key, drive }) => [key, drive]),
   );
-  const locate = (endpoint: DriveEndpoint) =>
+  const locateEndpoint = (endpoint: DriveEndpoint) =>
     'kind' in endpoint ? resolveVenue(endpoint, places) : endpoint;
 
   return mapDrives(trip, ({ key, from, to, drive }) => {
     const knownDrive = knownDrives.get(key);
     if (knownDrive !== undefined) return knownDrive;
-    const [fromPosition, toPosition] = [locate(from), locate(to)];
+    const [fromPosition, toPosition] = [locateEndpoint(from), locateEndpoint(to)];
     // A private place of another device has no position here.
     if (!fromPosition || !toPosition) return drive && { ...drive, isRouted: false };
     const isInEndTown = !('kind' in to) && isWithinKm(fromPosition, toPosition, TOWN_RADIUS_KM);

@@ -55,7 +55,9 @@ export class DriveTimes {
       const previousExcess = this.excessMinutes.get(endpoint) ?? Infinity;
       this.excessMinutes.set(endpoint, Math.min(previousExcess, excessPerEndpoint));
     }
-    const excesses = [...this.excessMinutes.values()].filter(Number.isFinite).sort((a, b) => a - b);
+    const excesses = [...this.excessMinutes.values()]
+      .filter(Number.isFinite)
+      .sort((first, second) => first - second);
     this.medianExcessMinutes = excesses[Math.floor(excesses.length / 2)] ?? 0;
   }
 }

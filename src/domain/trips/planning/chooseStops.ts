@@ -59,13 +59,18 @@ function shortlistCandidates(
   }));
   const seenKeys = new Set<string>();
   const distinct = costed
-    .sort((a, b) => b.candidate.score - b.cost - (a.candidate.score - a.cost))
+    .sort(
+      (first, second) =>
+        second.candidate.score - second.cost - (first.candidate.score - first.cost),
+    )
     .filter(({ candidate: { keys } }) => {
       const isRepeated = keys.some((key) => seenKeys.has(key));
       keys.forEach((key) => seenKeys.add(key));
       return !isRepeated;
     });
-  const nearest = distinct.slice(BEST_CANDIDATE_COUNT).sort((a, b) => a.cost - b.cost);
+  const nearest = distinct
+    .slice(BEST_CANDIDATE_COUNT)
+    .sort((first, second) => first.cost - second.cost);
   return [
     ...distinct.slice(0, BEST_CANDIDATE_COUNT),
     ...nearest.slice(0, NEAREST_CANDIDATE_COUNT),
@@ -151,6 +156,6 @@ export function chooseStops(
       });
     });
   }
-  const [best] = days.sort((a, b) => b.score - a.score);
+  const [best] = days.sort((first, second) => second.score - first.score);
   return best?.choices ?? SLOT_KINDS.map((kind) => createChoice(kind, start, null));
 }

@@ -100,7 +100,9 @@ async function findSavedCandidates(
     return [{ placeId: place.id, venue: createPlaceVenue(place), score, keys: [] }];
   });
   const bestCandidates = locateCandidates(candidates, section)
-    .sort((a, b) => b.score - b.accessMinutes - (a.score - a.accessMinutes))
+    .sort(
+      (first, second) => second.score - second.accessMinutes - (first.score - first.accessMinutes),
+    )
     .slice(0, MAX_SAVED_CANDIDATE_COUNT);
   const checkedCandidates = await Promise.all(
     bestCandidates.map(async (candidate) => {

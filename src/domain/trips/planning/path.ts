@@ -64,7 +64,7 @@ export function getPathEnd(path: Path): PathPoint {
   return path[path.length - 1] ?? path[0];
 }
 
-function interpolate(from: PathPoint, to: PathPoint, fraction: number): PathPoint {
+function interpolatePoint(from: PathPoint, to: PathPoint, fraction: number): PathPoint {
   return {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lon: from.lon + (to.lon - from.lon) * fraction,
@@ -79,7 +79,7 @@ export function getPointAt(path: Path, offsetMinutes: number): PathPoint {
   const [from, to] = [path[index - 1], path[index]];
   if (!to) return getPathEnd(path);
   if (!from) return to;
-  return interpolate(from, to, (offsetMinutes - from.minutes) / (to.minutes - from.minutes));
+  return interpolatePoint(from, to, (offsetMinutes - from.minutes) / (to.minutes - from.minutes));
 }
 
 /** Returns the part between two offsets. Its points keep their offsets in `path`. */

@@ -33,16 +33,16 @@ interface DayDraft {
 const MAX_SEARCH_ROUND_COUNT = 7;
 
 async function createDraft(leg: Leg, day: TripDay, sources: CandidateSources) {
-  const findFor = (kind: SlotKind) =>
+  const findSlotCandidates = (kind: SlotKind) =>
     findCandidates(
       { leg, kind, openAt: getInstant(day, TARGET_MINUTES[kind]).toISOString() },
       sources,
     );
   const [coffee, lunch, sight, dinner] = await Promise.all([
-    findFor('coffee'),
-    findFor('lunch'),
-    findFor('sight'),
-    findFor('dinner'),
+    findSlotCandidates('coffee'),
+    findSlotCandidates('lunch'),
+    findSlotCandidates('sight'),
+    findSlotCandidates('dinner'),
   ]);
   const candidates = {
     coffee: coffee.candidates,

@@ -36,7 +36,7 @@ export function BulkActions({ places, onDone }: BulkActionsProps) {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const count = places.length;
 
-  function finish(message: string, onUndo?: () => void) {
+  function finishAction(message: string, onUndo?: () => void) {
     haptics.play('success');
     showToast({ message, onUndo });
     onDone();
@@ -46,8 +46,8 @@ export function BulkActions({ places, onDone }: BulkActionsProps) {
     runAction(() => {
       const reversals = dispatch(editPlaces(places, edit));
       const undo = () => dispatch(undoPlaceEdits(reversals));
-      if (reversals.length === 0) finish(t('bulk.unchanged'));
-      else finish(t('bulk.changed', { count: reversals.length }), undo);
+      if (reversals.length === 0) finishAction(t('bulk.unchanged'));
+      else finishAction(t('bulk.changed', { count: reversals.length }), undo);
     });
   }
 
@@ -60,7 +60,7 @@ export function BulkActions({ places, onDone }: BulkActionsProps) {
     });
     if (!isConfirmed) return;
     const undoChanges = dispatch(deletePlaces(places.map(({ id }) => id)));
-    finish(t('bulk.delete.done', { count }), () => dispatch(commitChanges(undoChanges)));
+    finishAction(t('bulk.delete.done', { count }), () => dispatch(commitChanges(undoChanges)));
   }
 
   const buttonProps = { size: 'compact', isDisabled: count === 0, style: styles.button } as const;

@@ -57,7 +57,7 @@ export function TripForm({ initialRequest, placeName, onCreate }: TripFormProps)
     setValue(parameters[0], parameters[1], { shouldValidate: true });
   }
 
-  function submit(action: (request: TripRequest) => unknown) {
+  function submitRequest(action: (request: TripRequest) => unknown) {
     void handleSubmit((values) => values.origin && action({ ...values, origin: values.origin }))();
   }
 
@@ -79,13 +79,13 @@ export function TripForm({ initialRequest, placeName, onCreate }: TripFormProps)
         label={t('form.generate')}
         icon="sparkles"
         isDisabled={!canGenerate}
-        onPress={() => submit(generation.generate)}
+        onPress={() => submitRequest(generation.generate)}
       />
       <Button
         label={t('form.buildByHand')}
         variant={canGenerate ? 'text' : 'secondary'}
         size="compact"
-        onPress={() => submit(generation.buildByHand)}
+        onPress={() => submitRequest(generation.buildByHand)}
       />
     </>
   );
@@ -96,7 +96,7 @@ export function TripForm({ initialRequest, placeName, onCreate }: TripFormProps)
           failure={generation.failure}
           onMakeRoadTrip={() => {
             setValue('type', 'road');
-            submit(generation.generate);
+            submitRequest(generation.generate);
           }}
         />
       )}
