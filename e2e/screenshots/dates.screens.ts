@@ -17,7 +17,7 @@ defineScreens(
     await pressButton(/^Plan it/);
     await capture('dates-plan');
     await pressButton('Save plan');
-    await page.getByRole('heading', { name: 'Coming up' }).scrollIntoViewIfNeeded();
+    await page.getByText('Coming up').first().scrollIntoViewIfNeeded();
     await capture('dates-upcoming');
     await pressButton(/Monday.* 11 January/);
     await capture('dates-plan-options');

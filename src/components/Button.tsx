@@ -2,8 +2,9 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { useWidthClass } from '../hooks/useWidthClass';
 import type { ColorName } from '../styles/colors';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
+import { CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -46,6 +47,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isIconVisible = useWidthClass() !== 'minimal' && !isLoading;
   const { background, foreground } = VARIANTS[variant];
   return (
     <PressableScale
@@ -62,11 +64,12 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={colors[foreground]} />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={foreground} />}
+      {icon && isIconVisible && <Icon name={icon} size={18} color={foreground} />}
       <Text
         variant={size === 'regular' ? 'button' : 'bodyStrong'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={size === 'compact' ? CONTROL_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../hooks/createThemedStyles';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
+import { CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -49,7 +49,13 @@ export function Chip({
     >
       <View style={[styles.chip, styles[variant], isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={15} color={color} />}
-        <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}

@@ -41,7 +41,7 @@ export function EmptyState({
   const illustrationStyle = [styles.illustration, { width: size, height: size }];
   const iconSize = Math.round(size * 0.38);
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isWindowShort && styles.shortContainer]}>
       {category ? (
         <CategoryCover category={category} seed={category} style={illustrationStyle}>
           <Icon name={icon} size={iconSize} color="onCover" />
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  shortContainer: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
   illustration: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -1,4 +1,10 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
 import { radius, spacing } from '../styles/tokens';
@@ -9,6 +15,8 @@ import { TONES, type Tone } from './tones';
 
 /** Below this text width, the action moves to its own line. */
 const MIN_TEXT_WIDTH = 190;
+/** The text takes nearly all spare width, so the action only stretches on a line of its own. */
+const CONTENT_FLEX_GROW = 1000;
 
 interface NoticeProps {
   title?: string;
@@ -29,6 +37,7 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { background, foreground } = TONES[tone];
   return (
     <View
@@ -36,7 +45,7 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Icon name={icon} size={22} color={foreground} />
         <View style={styles.texts}>
           {title ? <Text variant="bodyStrong">{title}</Text> : null}
@@ -55,19 +64,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
     borderRadius: radius.card,
   },
   content: {
-    flexGrow: 1,
-    flexBasis: MIN_TEXT_WIDTH,
+    flexGrow: CONTENT_FLEX_GROW,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  action: { paddingHorizontal: spacing.lg },
+  action: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

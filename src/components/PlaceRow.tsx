@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Category } from '../domain/model/place';
 import { createThemedStyles } from '../hooks/createThemedStyles';
+import { useWidthClass } from '../hooks/useWidthClass';
 import { radius, spacing } from '../styles/tokens';
 import { CategoryTile } from './CategoryTile';
 import { PressableScale } from './PressableScale';
@@ -14,7 +15,9 @@ interface PlaceRowProps {
   subtitle?: string;
   /** Replaces the category tile. */
   leading?: ReactNode;
-  /** Read-only content at the end of the row, such as a `ScoreBadge` or a `Badge`. */
+  /** A `Badge`: at the end of the row, or under the subtitle in a narrow window. */
+  badge?: ReactNode;
+  /** Read-only content at the end of the row, such as a `ScoreBadge`. */
   trailing?: ReactNode;
   /** A separate control after the row's own touch target, such as an `IconButton`. */
   action?: ReactNode;
@@ -32,6 +35,7 @@ export function PlaceRow({
   category,
   subtitle,
   leading,
+  badge,
   trailing,
   action,
   variant = 'card',
@@ -41,6 +45,8 @@ export function PlaceRow({
   style,
 }: PlaceRowProps) {
   const styles = useStyles();
+  const widthClass = useWidthClass();
+  const lineCount = widthClass === 'minimal' ? 3 : 2;
   const contentStyle = [
     styles.content,
     variant === 'card' && styles.cardContent,
@@ -48,17 +54,19 @@ export function PlaceRow({
   ];
   const content = (
     <>
-      {leading ?? <CategoryTile category={category} />}
+      {leading ?? (widthClass !== 'minimal' && <CategoryTile category={category} />)}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={lineCount}>
           {name}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}
+        {badge && widthClass !== 'regular' ? <View style={styles.badgeRow}>{badge}</View> : null}
       </View>
+      {widthClass === 'regular' && badge}
       {trailing}
     </>
   );
@@ -98,5 +106,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   cardContent: { minHeight: 68, paddingVertical: spacing.md, paddingHorizontal: 14 },
   beforeAction: { paddingRight: 0 },
+  badgeRow: { flexDirection: 'row', marginTop: 2 },
   texts: { flex: 1, gap: 2 },
 }));

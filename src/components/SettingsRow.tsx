@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { useTheme } from '../contexts/ThemeContext';
+import { useWidthClass } from '../hooks/useWidthClass';
 import { spacing } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -20,10 +21,11 @@ interface RowContentProps {
 
 function RowContent({ label, description, icon, isDestructive = false }: RowContentProps) {
   const { colors } = useTheme();
+  const isIconVisible = useWidthClass() !== 'minimal';
   const { background, foreground } = TONES[isDestructive ? 'error' : 'primary'];
   return (
     <>
-      {icon && (
+      {icon && isIconVisible && (
         <View style={[styles.iconTile, { backgroundColor: colors[background] }]}>
           <Icon name={icon} size={19} color={foreground} />
         </View>

@@ -11,11 +11,18 @@ interface TextProps extends NativeTextProps {
   'aria-live'?: 'polite';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       // Unlike `View`, the native `Text` does not translate `aria-live`.
       accessibilityLiveRegion={props['aria-live']}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}

@@ -23,6 +23,7 @@ export const darkTheme: Theme = {
   shadows: {
     card: '0 6px 14px #00000026',
     control: '0 1px 4px #00000040',
-    floating: '0 3px 10px #00000073',
+    // The outline separates a dark control from the dark map.
+    floating: '0 0 0 1px #FFFFFF24, 0 3px 10px #00000073',
   },
 };

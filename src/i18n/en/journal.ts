@@ -1,6 +1,6 @@
 export const journal = {
   title: 'Journal',
-  subtitle: 'Everywhere you have been',
+  subtitle: 'Everywhere you’ve been',
   share: 'Share your totals',
   tabWithReviews_one: 'Journal, {{count}} review due',
   tabWithReviews_other: 'Journal, {{count}} reviews due',
@@ -8,7 +8,7 @@ export const journal = {
   bucketList: {
     title: 'Bucket list',
     progress: '{{visitedCount}} of {{totalCount}} ticked off',
-    empty: 'Star the places you have to see one day',
+    empty: 'Star the places you must see',
   },
   review: { action: 'Review', yesterday: 'Your date yesterday', earlier: 'Your date on {{date}}' },
   empty: {

@@ -3,7 +3,7 @@ export const onboarding = {
     save: {
       title: 'Every place, one atlas',
       message:
-        'Hold a finger on the map, or share a link from Google or Apple Maps. It works offline, with no account.',
+        'Press and hold the map, or share a link from Google or Apple Maps. It works offline, with no account.',
     },
     rank: {
       title: 'Which was better?',

@@ -33,7 +33,7 @@ export function DueReviewNotice({ plan }: { plan: DatePlan }) {
       message={
         wasYesterday
           ? t('review.yesterday')
-          : t('review.earlier', { date: formatDate(plan.plannedFor, 'weekdayLong') })
+          : t('review.earlier', { date: formatDate(plan.plannedFor, 'weekdayShort') })
       }
       action={{
         label: t('review.action'),

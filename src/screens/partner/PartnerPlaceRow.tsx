@@ -37,7 +37,8 @@ export const PartnerPlaceRow = memo(function PartnerPlaceRow({ place }: { place:
       name={place.name}
       category={place.category}
       subtitle={subtitle}
-      trailing={partnerScore === undefined ? wishlistBadge : <ScoreBadge score={partnerScore} />}
+      badge={partnerScore === undefined && wishlistBadge}
+      trailing={partnerScore !== undefined && <ScoreBadge score={partnerScore} />}
       onPress={() => navigation.navigate('PartnerPlaceDetails', { placeId: place.id })}
       style={styles.row}
     />

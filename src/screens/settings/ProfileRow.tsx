@@ -14,7 +14,7 @@ export function ProfileRow({ account, action }: { account: Account; action?: Rea
         <Text variant="heading" numberOfLines={2}>
           {account.displayName}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
           {account.email}
         </Text>
       </View>

@@ -45,7 +45,7 @@ export function IdeaRow({ idea, isSelected, onToggle, onOpenVenue }: IdeaRowProp
       category={idea.place.category}
       subtitle={joinDetails(formatDistance(idea.distanceKm), describeReason())}
       leading={isSelected ? checkTile : undefined}
-      trailing={
+      badge={
         idea.reason === 'favorite' ? (
           <Badge label={t('favorite')} icon="heart" tone="accent" />
         ) : (

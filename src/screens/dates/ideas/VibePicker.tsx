@@ -7,6 +7,7 @@ import { Text } from '../../../components/Text';
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { VIBES, type Vibe } from '../../../domain/model/datePlan';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../../../styles/tokens';
 
 const VIBE_ICONS: Record<Vibe, IconName> = {
@@ -26,6 +27,7 @@ export function VibePicker({ value, onChange }: VibePickerProps) {
   const { t } = useTranslation('dates');
   const { haptics } = useAdapters();
   const styles = useStyles();
+  const hasEqualTiles = useWidthClass() === 'regular';
   return (
     <View role="radiogroup" aria-label={t('vibe')} style={styles.row}>
       {VIBES.map((vibe) => {
@@ -41,7 +43,11 @@ export function VibePicker({ value, onChange }: VibePickerProps) {
               haptics.play('selection');
               onChange(vibe);
             }}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              hasEqualTiles && styles.equalTile,
+              isSelected && styles.selectedTile,
+            ]}
           >
             <Icon name={VIBE_ICONS[vibe]} size={22} color={color} />
             <Text variant="label" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -66,5 +72,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.tile,
     backgroundColor: colors.background,
   },
+  equalTile: { flexBasis: 0 },
   selectedTile: { backgroundColor: colors.primary },
 }));

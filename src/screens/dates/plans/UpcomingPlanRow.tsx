@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { ActionSheet, type ActionSheetOption } from '../../../components/ActionSheet';
+import { CategoryCover } from '../../../components/Cover';
 import { Icon } from '../../../components/Icon';
-import { PlaceRow } from '../../../components/PlaceRow';
+import { PressableScale } from '../../../components/PressableScale';
+import { Text } from '../../../components/Text';
 import type { DatePlan } from '../../../domain/model/datePlan';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useGuardedAction } from '../../../hooks/useGuardedAction';
@@ -14,6 +17,7 @@ import { joinDetails } from '../../../i18n/formatters';
 import { selectPlanPlaces } from '../../../store/dates/datePlanSelectors';
 import { cancelDatePlan } from '../../../store/dates/datePlanThunks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { radius, spacing } from '../../../styles/tokens';
 import { MovePlanSheet } from './MovePlanSheet';
 
 interface UpcomingPlanRowProps {
@@ -63,13 +67,26 @@ export function UpcomingPlanRow({ plan, hasStarted }: UpcomingPlanRowProps) {
 
   return (
     <>
-      <PlaceRow
-        name={places.map(({ name }) => name).join(', ') || t('upcoming.missingPlace')}
-        category={places[0]?.category ?? 'Other'}
-        subtitle={schedule}
-        trailing={<Icon name="ellipsis-horizontal" color="textSecondary" />}
-        onPress={() => setOpenSheet('options')}
-      />
+      <PressableScale onPress={() => setOpenSheet('options')}>
+        <CategoryCover
+          category={places[0]?.category ?? 'Other'}
+          seed={plan.id}
+          style={styles.cover}
+        >
+          <View style={styles.texts}>
+            <Text variant="overline" color="onCover">
+              {t('upcoming.title')}
+            </Text>
+            <Text variant="heading" color="onCover" numberOfLines={2}>
+              {places.map(({ name }) => name).join(', ') || t('upcoming.missingPlace')}
+            </Text>
+            <Text variant="caption" color="onCover">
+              {schedule}
+            </Text>
+          </View>
+          <Icon name="ellipsis-horizontal" color="onCover" />
+        </CategoryCover>
+      </PressableScale>
       <ActionSheet
         isVisible={openSheet === 'options'}
         title={schedule}
@@ -84,3 +101,15 @@ export function UpcomingPlanRow({ plan, hasStarted }: UpcomingPlanRowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
+  texts: { flex: 1 },
+});
