@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '../contexts/ThemeContext';
-import { radius, spacing } from '../styles/tokens';
+import { CONTROL_FONT_SCALE, radius, spacing } from '../styles/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
@@ -20,7 +20,12 @@ export function Badge({ label, icon, tone = 'primary', style }: BadgeProps) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="label" color={foreground} style={styles.label}>
+      <Text
+        variant="label"
+        color={foreground}
+        maxFontSizeMultiplier={CONTROL_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -14,7 +14,7 @@ import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 
 /** Below this text width, the action moves to its own line. */
-const MIN_TEXT_WIDTH = 190;
+const MIN_TEXT_WIDTH = 165;
 /** The text takes nearly all spare width, so the action only stretches on a line of its own. */
 const CONTENT_FLEX_GROW = 1000;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../hooks/createThemedStyles';
 import { useAppSelector } from '../store/hooks';
 import { selectIsOnline } from '../store/session/sessionSelectors';
-import { spacing } from '../styles/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../styles/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -17,7 +17,12 @@ export function OfflineBar({ message }: { message?: string }) {
   return (
     <View accessible aria-live="polite" style={styles.bar}>
       <Icon name="cloud-offline-outline" size={16} color="inverseAccent" />
-      <Text variant="caption" color="onInverseSurface" style={styles.message}>
+      <Text
+        variant="caption"
+        color="onInverseSurface"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.message}
+      >
         {message ?? t('offline')}
       </Text>
     </View>

@@ -11,7 +11,7 @@ export const MAX_FONT_SCALE = 2;
 /** Font scale limit for text inside a shape of fixed size. */
 export const COMPACT_FONT_SCALE = 1.3;
 
-/** Font scale limit for chips and compact buttons, which share a row with other controls. */
+/** Font scale limit for chips, badges and compact buttons, which share a row with other content. */
 export const CONTROL_FONT_SCALE = 1.5;
 
 /** Each weight is its own family, so styles never set `fontWeight`. */

@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { COMPACT_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import type { ButtonAction } from '../Button';
 import { Card } from '../Card';
@@ -17,9 +18,10 @@ interface ActionTile extends ButtonAction {
 
 export function ActionTiles({ tiles }: { tiles: readonly ActionTile[] }) {
   const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useWidthClass() === 'narrow';
   const flexBasis = width / fontScale < MIN_SINGLE_ROW_WIDTH ? '40%' : 0;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       {tiles.map(({ icon, label, isChecked, onPress }, index) => (
         <Card
           key={index}
@@ -41,6 +43,7 @@ export function ActionTiles({ tiles }: { tiles: readonly ActionTile[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  narrowRow: { gap: spacing.xs },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
 import { selectTags } from '../../store/map/mapSelectors';
+import { spacing } from '../../styles/tokens';
 import { Chip, ChipRow } from '../Chip';
 import { appendTag } from './placeFormSchema';
 import { PlaceTextField } from './PlaceTextField';
@@ -26,7 +27,7 @@ export function TagFields({ form }: { form: PlaceFormState }) {
   }
 
   return (
-    <View>
+    <View style={styles.fields}>
       <PlaceTextField
         form={form}
         name="newTag"
@@ -61,3 +62,5 @@ export function TagFields({ form }: { form: PlaceFormState }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.xs } });

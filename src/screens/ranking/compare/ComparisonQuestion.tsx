@@ -14,6 +14,7 @@ import type { ComparisonAnswer } from '../../../domain/ranking/comparisonSearch'
 import type { RankedPlace } from '../../../domain/ranking/rankings';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useWidthClass } from '../../../hooks/useWidthClass';
 import { formatLocality } from '../../../i18n/formatters';
 import { CATEGORY_ICONS } from '../../../styles/categories';
 import { COMPACT_FONT_SCALE, radius, spacing } from '../../../styles/tokens';
@@ -40,6 +41,7 @@ export function ComparisonQuestion({
 }: ComparisonQuestionProps) {
   const { t } = useTranslation('ranking');
   const styles = useStyles();
+  const buttonSize = useWidthClass() === 'minimal' ? 'compact' : 'regular';
   const { formatScore } = useFormatters();
   return (
     <>
@@ -52,7 +54,13 @@ export function ComparisonQuestion({
         >
           {t('compare.title')}
         </Text>
-        <Text aria-live="polite" variant="caption" color="textSecondary" align="center">
+        <Text
+          aria-live="polite"
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {progress}
         </Text>
       </View>
@@ -86,12 +94,14 @@ export function ComparisonQuestion({
         <Button
           label={t('compare.tie')}
           variant="secondary"
+          size={buttonSize}
           onPress={() => onAnswer('tie')}
           style={styles.column}
         />
         <Button
           label={t('compare.skip')}
           variant="neutralText"
+          size={buttonSize}
           onPress={onSkip}
           style={styles.column}
         />
