@@ -66,6 +66,7 @@ defineScreens(
 
 defineScreens('hand-built trip', {}, async ({ page, device, capture }) => {
   await device.openTab('Trips');
+  await capture('trips-upcoming-and-past');
   await pressButton(page, 'Plan a trip');
   await device.setOnline(false);
   await capture('trip-form-offline');

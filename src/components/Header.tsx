@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWidthClass } from '../hooks/useWidthClass';
 import { COMPACT_FONT_SCALE, spacing } from '../styles/tokens';
 import { BrandCover } from './Cover';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** A longer title wraps beside the buttons or on a small phone, so it is set smaller there. */
+const LONG_TITLE_LENGTH = 16;
 
 interface HeaderProps {
   title: string;
@@ -23,6 +27,8 @@ export function Header({ title, subtitle, hasBackButton = false, onBack, actions
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isCrowded = useWidthClass() !== 'regular' || Boolean(actions);
+  const stackTitleVariant = isCrowded && title.length > LONG_TITLE_LENGTH ? 'heading' : 'title';
   return (
     <BrandCover
       style={[styles.header, { paddingTop: Math.max(insets.top, spacing.md) + spacing.xs }]}
@@ -38,7 +44,7 @@ export function Header({ title, subtitle, hasBackButton = false, onBack, actions
       <View style={styles.titles}>
         <Text
           role="heading"
-          variant={hasBackButton ? 'title' : 'display'}
+          variant={hasBackButton ? stackTitleVariant : 'display'}
           color="onHeader"
           numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { CategoryTile } from '../../components/CategoryTile';
 import { BrandCover } from '../../components/Cover';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -9,12 +10,14 @@ import type { Trip, TripType } from '../../domain/model/trip';
 import { isEmptySlot, listStops } from '../../domain/trips/stops';
 import { getTripDistanceKm } from '../../domain/trips/tripSummary';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWidthClass } from '../../hooks/useWidthClass';
 import { joinDetails } from '../../i18n/formatters';
-import { radius, spacing } from '../../styles/tokens';
+import { COMPACT_FONT_SCALE, radius, spacing } from '../../styles/tokens';
 import { useTripText } from './useTripText';
 
 const TYPE_ICONS: Record<TripType, IconName> = { day: 'sunny', weekend: 'moon', road: 'car' };
-const COVER_SIZE = 64;
+const MAX_STOP_TILE_COUNT = 4;
+const STOP_TILE_SIZE = 28;
 
 interface TripCardProps {
   trip: Trip;
@@ -27,45 +30,69 @@ export function TripCard({ trip, note, onPress }: TripCardProps) {
   const { t } = useTranslation('trips');
   const { formatDate, formatDistance } = useFormatters();
   const { formatTitle } = useTripText();
+  const hasStopTiles = useWidthClass() === 'regular';
   const distanceKm = getTripDistanceKm(trip);
+  const stops = listStops(trip).filter((stop) => !isEmptySlot(stop));
   return (
     <Card onPress={onPress} style={styles.card}>
       <BrandCover seed={trip.id} style={styles.cover}>
+        <View style={styles.texts}>
+          <Text
+            variant="title"
+            color="onHeader"
+            numberOfLines={3}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {formatTitle(trip)}
+          </Text>
+          <Text variant="captionStrong" color="onHeader">
+            {formatDate(trip.startDate)}
+          </Text>
+        </View>
         <Icon name={TYPE_ICONS[trip.type]} size={28} color="onHeader" />
       </BrandCover>
-      <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
-          {formatTitle(trip)}
-        </Text>
-        <Text variant="captionStrong" color="primary">
-          {formatDate(trip.startDate)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(
-            t('dayCount', { count: trip.days.length }),
-            distanceKm !== null && formatDistance(distanceKm),
-            t('stopCount', { count: listStops(trip).filter((stop) => !isEmptySlot(stop)).length }),
-          )}
-        </Text>
-        {note ? (
-          <Text variant="captionStrong" color="accentText">
-            {note}
+      <View style={styles.details}>
+        <View style={styles.texts}>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              t('dayCount', { count: trip.days.length }),
+              distanceKm !== null && formatDistance(distanceKm),
+              t('stopCount', { count: stops.length }),
+            )}
           </Text>
-        ) : null}
+          {note ? (
+            <Text variant="captionStrong" color="accentText">
+              {note}
+            </Text>
+          ) : null}
+        </View>
+        {hasStopTiles &&
+          stops
+            .slice(0, MAX_STOP_TILE_COUNT)
+            .map(({ id, venue }) => (
+              <CategoryTile key={id} category={venue?.category ?? 'Other'} size={STOP_TILE_SIZE} />
+            ))}
+        {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
+  card: { padding: 0 },
   cover: {
-    width: COVER_SIZE,
-    height: COVER_SIZE,
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  details: {
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.tile,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
 });

@@ -66,8 +66,8 @@ function DriveLabel({ drive, driveOrigin }: Pick<TimelineEntryProps, 'drive' | '
   const label = driveOrigin ? t('itinerary.driveFrom', { duration, town: driveOrigin }) : duration;
   return (
     <View style={styles.drive}>
-      <Icon name="car-outline" size={15} color="textSecondary" />
-      <Text variant="label" color="textSecondary" style={styles.driveText}>
+      <Icon name="car-outline" size={15} color="accentText" />
+      <Text variant="label" color="accentText" style={styles.driveText}>
         {drive.isRouted ? label : t('itinerary.estimate', { duration: label })}
       </Text>
     </View>
@@ -126,7 +126,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: 10 },
   time: { minHeight: TILE_SIZE, alignSelf: 'flex-start', justifyContent: 'center' },
   tileColumn: { width: TILE_SIZE },
-  gap: { minHeight: spacing.md },
+  gap: { minHeight: spacing.lg },
   texts: { flex: 1, minHeight: TILE_SIZE, alignSelf: 'flex-start', justifyContent: 'center' },
   action: { marginTop: -3, marginRight: -10 },
   plainTile: {
@@ -142,11 +142,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginVertical: 6,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: 2,
-    borderRadius: radius.tile,
-    backgroundColor: colors.background,
+    marginVertical: 10,
   },
   driveText: { flexShrink: 1 },
 }));
