@@ -2,11 +2,11 @@ import type { Page, Route } from '@playwright/test';
 
 import { createUpsert } from '../../src/domain/model/records';
 import { createPlace, createVisit } from '../../src/testing/factories';
-import { pressButton } from '../support/accounts';
 import { defineScreens } from '../support/catalog';
 import { getClockOffsetMs, MONDAY_EVENING } from '../support/datePlans';
 import { chooseFile, createFile } from '../support/files';
-import { getField, openPlaceDetails } from '../support/places';
+import { getField, pressButton } from '../support/controls';
+import { openPlaceDetails } from '../support/places';
 import { createEmail } from '../support/seeds';
 
 const ballpark = createPlace({
