@@ -3,7 +3,7 @@ import type { Category, PlaceFields } from '../../src/domain/model/place';
 type DemoPlace = [name: string, lat: number, lon: number, fields?: Partial<PlaceFields>];
 export type DemoPlaces = Partial<Record<Category, DemoPlace[]>>;
 
-/** Each list is best first. All venues are fictional; `sample:` ids are in the sample region. */
+/** Each list is best first. Nearly all venues are fictional; `sample:` ids are in the sample region. */
 export const RANKED_PLACES: DemoPlaces = {
   Dining: [
     [
@@ -100,6 +100,8 @@ export const WISHLIST_PLACES: DemoPlaces = {
   ],
   Park: [
     ['Lotus Marsh Gardens', 38.9125, -76.9462, { notes: 'In flower in July.' }],
+    // The demo partner wants to go here too.
+    ['Dumbarton Oaks', 38.9146, -77.0634],
     ['Lamplighter Square', 38.8897, -76.9901, { tags: ['picnic'] }],
   ],
   Nature: [

@@ -1,11 +1,12 @@
 import { defineScreens } from '../support/catalog';
 import { getClockOffsetMs, MONDAY_EVENING, TUESDAY_AT_TEN } from '../support/datePlans';
+import { createEmail } from '../support/seeds';
 
 const clockOffsetMs = getClockOffsetMs(MONDAY_EVENING);
 
 defineScreens(
   'date ideas and journal',
-  { scenario: 'demo', settings: { clockOffsetMs } },
+  { accountEmail: createEmail(), settings: { clockOffsetMs } },
   async ({ page, device, capture }) => {
     const pressButton = (name: string | RegExp) => page.getByRole('button', { name }).click();
     await device.openTab('Date ideas');

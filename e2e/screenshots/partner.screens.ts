@@ -4,14 +4,7 @@ import { defineScreens } from '../support/catalog';
 import { pressButton } from '../support/controls';
 import { createRankedRecords } from '../support/seeds';
 
-// These match two of the places that the development server gives the partner.
-const wishlistPlace = createPlace({
-  id: '00000000-0000-4000-a000-000000000001',
-  name: 'Dumbarton Oaks',
-  category: 'Park',
-  lat: 38.9146,
-  lon: -77.0634,
-});
+// This matches a place that the development server gives the partner.
 const rankedPlace = createPlace({
   id: '00000000-0000-4000-a000-000000000002',
   name: 'Le Diplomate',
@@ -21,7 +14,7 @@ const rankedPlace = createPlace({
 
 defineScreens(
   'partner',
-  { scenario: 'demo', places: [wishlistPlace], records: createRankedRecords([rankedPlace]) },
+  { scenario: 'demo', records: createRankedRecords([rankedPlace]) },
   async ({ page, device, capture }) => {
     await openPartnerLocations(page);
     await page.getByRole('button', { name: 'Show', exact: true }).waitFor();
