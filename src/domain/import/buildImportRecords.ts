@@ -2,7 +2,7 @@ import type { Coordinates } from '../geo/coordinates';
 import type { Place } from '../model/place';
 import { reverseLookup } from '../towns/reverseLookup';
 import type { ImportOptions, PlannedRow } from './planImport';
-import type { QueuedImport, UnlocatedPlaceFields } from './queuedImport';
+import { isRefinable, type QueuedImport, type UnlocatedPlaceFields } from './queuedImport';
 
 export interface ImportRecords {
   place: Place | null;
@@ -15,7 +15,7 @@ function completeLocality(fields: UnlocatedPlaceFields, coordinates: Coordinates
   return { city: fields.city || city, country: country || fields.country, countryCode };
 }
 
-/** Returns a place, a queued row or, for an approximate pin, a place and its item for refinement. */
+/** Returns a place, a queued row or, for a refinable row, a place and its item for refinement. */
 export function buildImportRecords(
   { lat, lon, hasOwnStatus, ...rowFields }: PlannedRow,
   options: ImportOptions,
@@ -31,6 +31,6 @@ export function buildImportRecords(
   }
   return {
     place: { ...identity, ...fields, lat, lon, ...completeLocality(fields, { lat, lon }) },
-    queuedImport: fields.isApproximate ? { kind: 'pin', ...identity, candidates: null } : null,
+    queuedImport: isRefinable(fields) ? { kind: 'pin', ...identity, candidates: null } : null,
   };
 }

@@ -43,12 +43,16 @@ export interface QueuedRow extends QueuedImportBase {
   fields: UnlocatedPlaceFields;
 }
 
-/** A saved approximate pin that geocoding may refine. Its `id` is that of the place. */
+/** A saved place whose position or category geocoding may refine. Its `id` is that of the place. */
 export interface QueuedPin extends QueuedImportBase {
   kind: 'pin';
 }
 
 export type QueuedImport = QueuedLink | QueuedRow | QueuedPin;
+
+export function isRefinable({ isApproximate, category }: UnlocatedPlaceFields): boolean {
+  return isApproximate || category === 'Other';
+}
 
 /** Returns `fields` at the candidate's location. The user's own name, address and category stay. */
 export function applyCandidate<Fields extends UnlocatedPlaceFields>(

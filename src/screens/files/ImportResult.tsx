@@ -32,9 +32,14 @@ export function ImportResult({ fileName, batch, onUndo, onOpenMap }: ImportResul
   const approximateCount = batch.places.filter(
     ({ id }) => placesById.get(id)?.isApproximate,
   ).length;
+  const uncategorizedCount = batch.places.filter(
+    ({ id }) => placesById.get(id)?.category === 'Other',
+  ).length;
+  const hasVisitedPlaces = batch.places.some((place) => place.status === 'visited');
   const importedCount =
     batch.places.length + batch.queuedImports.filter((item) => item.kind === 'row').length;
   const canRefineAfterSignIn = !isSignedIn && batch.places.some((place) => !place.isPrivate);
+  const signInAction = { label: t('result.signIn'), onPress: () => navigation.navigate('SignIn') };
 
   return (
     <Screen
@@ -47,7 +52,7 @@ export function ImportResult({ fileName, batch, onUndo, onOpenMap }: ImportResul
       }
     >
       <EmptyState
-        isCompact={queuedCount + approximateCount > 0}
+        isCompact
         icon="checkmark-done"
         title={t('result.title', { count: importedCount })}
         message={t('result.from', { fileName })}
@@ -66,11 +71,22 @@ export function ImportResult({ fileName, batch, onUndo, onOpenMap }: ImportResul
           icon="locate"
           title={t('result.approximate', { count: approximateCount })}
           message={t(canRefineAfterSignIn ? 'result.refineSignedOut' : 'result.refineSignedIn')}
-          action={
-            canRefineAfterSignIn
-              ? { label: t('result.signIn'), onPress: () => navigation.navigate('SignIn') }
-              : undefined
-          }
+          action={canRefineAfterSignIn ? signInAction : undefined}
+        />
+      )}
+      {canRefineAfterSignIn && approximateCount === 0 && uncategorizedCount > 0 && (
+        <Notice
+          icon="pricetag"
+          title={t('result.uncategorized', { count: uncategorizedCount })}
+          message={t('result.uncategorizedMessage')}
+          action={signInAction}
+        />
+      )}
+      {hasVisitedPlaces && (
+        <Notice
+          icon="trophy"
+          message={t('result.rankMessage')}
+          action={{ label: t('result.rank'), onPress: () => navigation.navigate('RankVisited') }}
         />
       )}
     </Screen>

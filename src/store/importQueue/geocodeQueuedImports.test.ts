@@ -1,6 +1,8 @@
+import { createUpsert } from '../../domain/model/records';
 import { createTestStore } from '../../testing/createTestStore';
 import { createPlace } from '../../testing/factories';
 import { GOOGLE_LIST_CSV, importFile } from '../../testing/files';
+import { commitChanges } from '../atlas/commitChanges';
 import { updatePlace } from '../places/placeThunks';
 import { selectPlaces } from '../places/placeSelectors';
 import { geocodeQueuedImports, selectHasPendingGeocoding } from './geocodeQueuedImports';
@@ -140,4 +142,26 @@ describe('a row with a short link', () => {
     const { get, post } = await locateRow(jest.fn(), { isPrivate: true });
     expect([...get.mock.calls, ...post.mock.calls]).toEqual([]);
   });
+});
+
+test.each([
+  ['the same name nearby', 'Match,41.4001', 'Museum'],
+  ['another name', 'Fiola,41.4001', 'Other'],
+  ['the same name far away', 'Match,41.5', 'Other'],
+])('categorizes an exact pin, given a venue with %s', async (_title, cells, expectedCategory) => {
+  const csv = `name,latitude,longitude\n${cells},2.15`;
+  const { dispatch, getState } = await createImportedStore(csv, CONFIDENT_RESULT);
+  const [place] = selectPlaces(getState());
+  await dispatch(geocodeQueuedImports());
+  expect(selectPlaces(getState())).toEqual([{ ...place, category: expectedCategory }]);
+  expect(getState().importQueue.size).toBe(0);
+});
+
+test('keeps the category of a place that was ranked before the look-up', async () => {
+  const csv = 'name,latitude,longitude\nMatch,41.4,2.15';
+  const { dispatch, getState } = await createImportedStore(csv, CONFIDENT_RESULT);
+  const [{ id }] = selectPlaces(getState());
+  dispatch(commitChanges([createUpsert('rankingEntry', { id, category: 'Other', sortKey: 'a0' })]));
+  await dispatch(geocodeQueuedImports());
+  expect(selectPlaces(getState())).toMatchObject([{ category: 'Other' }]);
 });

@@ -4,6 +4,7 @@ import { geocodeBatch, MAX_BATCH_ROW_COUNT } from '../../api/geocodeBatch';
 import { expandLink } from '../../api/links';
 import {
   applyCandidate,
+  isRefinable,
   type LocationCandidate,
   type QueuedImport,
 } from '../../domain/import/queuedImport';
@@ -18,7 +19,10 @@ import { selectPlaces, selectPlacesById } from '../places/placeSelectors';
 import type { AppThunk, RootState } from '../types';
 import { commitImportQueueChange } from './importQueueThunks';
 
-type PendingPlace = Omit<Place, 'lat' | 'lon'>;
+type PendingPlace = Place | Omit<Place, 'lat' | 'lon'>;
+
+const hasExactPosition = (place: PendingPlace): place is Place =>
+  'lat' in place && !place.isApproximate;
 
 /** Returns what to look up for `item`, or null when no automatic look-up is due or allowed. */
 function getPendingPlace(
@@ -32,7 +36,7 @@ function getPendingPlace(
       : { ...item.fields, id: item.id, createdAt: item.createdAt };
   }
   const place = placesById.get(item.id);
-  return place?.isApproximate && !place.isPrivate ? place : null;
+  return place && isRefinable(place) && !place.isPrivate ? place : null;
 }
 
 const selectNextBatch = createSelector(
@@ -51,6 +55,7 @@ const selectNextBatch = createSelector(
 export const selectHasPendingGeocoding = (state: RootState) => selectNextBatch(state).length > 0;
 
 function createBatchRow(place: PendingPlace) {
+  if (hasExactPosition(place)) return { query: place.name, lat: place.lat, lon: place.lon };
   const bias = place.sourceUrl ? getApproximateLocation(place.sourceUrl) : null;
   return { query: createQuery(place), ...bias };
 }
@@ -58,6 +63,13 @@ function createBatchRow(place: PendingPlace) {
 interface LookupResult {
   candidates: LocationCandidate[];
   isConfident: boolean;
+}
+
+/** Returns `place` with the category of the candidate that is the same venue, if there is one. */
+function categorizePlace(place: Place, candidates: readonly LocationCandidate[]): Place | null {
+  const venues = candidates.map((candidate) => ({ ...candidate, sourceUrl: null }));
+  const venue = new DuplicateIndex(venues).find(place);
+  return venue && venue.category !== place.category ? { ...place, category: venue.category } : null;
 }
 
 function applyResults(batch: readonly PendingPlace[], results: readonly LookupResult[]): AppThunk {
@@ -77,6 +89,14 @@ function applyResults(batch: readonly PendingPlace[], results: readonly LookupRe
       if (!item || !pendingPlace) return;
 
       const { candidates = [], isConfident = false } = results[index] ?? {};
+      if (hasExactPosition(pendingPlace)) {
+        const categorized = categorizePlace(pendingPlace, candidates);
+        // A change of category would remove the place from its ranking.
+        if (categorized && !state.atlas.rankingEntry.has(id)) places.push(categorized);
+        deletedIds.push(id);
+        return;
+      }
+
       const place = isConfident && candidates[0] && applyCandidate(pendingPlace, candidates[0]);
       if (place && !exactPlaces.find(place)) {
         exactPlaces.add(place);
@@ -129,14 +149,16 @@ function locateByLink(
   };
 }
 
-function findShortLink({ sourceUrl }: PendingPlace): string | null {
-  const target = parseMapLink(sourceUrl ?? '');
+function findShortLink(place: PendingPlace): string | null {
+  if (hasExactPosition(place)) return null;
+  const target = parseMapLink(place.sourceUrl ?? '');
   return target.type === 'short_link' ? target.url : null;
 }
 
 /**
  * Geocodes the queued rows and approximate pins that are not private. A confident match is saved,
- * unless it duplicates a place; any other match waits for the user's confirmation.
+ * unless it duplicates a place; any other match waits for the user's confirmation. A place with an
+ * exact position only receives a category.
  */
 export function geocodeQueuedImports(signal?: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
