@@ -58,5 +58,5 @@ test('deletes a visit and restores it with Undo', async ({ page, device }) => {
 test('leaves private places out of the shared totals', async ({ page, device }) => {
   await openJournal(device);
   await page.getByRole('button', { name: 'Share your totals' }).click();
-  await expect(page.getByRole('dialog').getByRole('group', { name: 'Countries: 1' })).toBeVisible();
+  await expect(page.getByRole('dialog').getByRole('group', { name: 'Country: 1' })).toBeVisible();
 });

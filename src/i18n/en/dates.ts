@@ -36,7 +36,7 @@ export const dates = {
     bothWishlists: 'on both wishlists',
     wishlist: 'on your wishlist',
     openUntil: 'open until {{time}}',
-    placeData: 'not in your atlas yet',
+    placeData: 'not saved yet',
   },
   nothingNearby: {
     title: 'Nothing nearby—widen the radius.',

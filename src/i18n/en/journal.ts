@@ -4,7 +4,14 @@ export const journal = {
   share: 'Share your totals',
   tabWithReviews_one: 'Journal, {{count}} review due',
   tabWithReviews_other: 'Journal, {{count}} reviews due',
-  totals: { countries: 'Countries', cities: 'Cities', visited: 'Visited', wishlist: 'Wishlist' },
+  totals: {
+    countries_one: 'Country',
+    countries_other: 'Countries',
+    cities_one: 'City',
+    cities_other: 'Cities',
+    visited: 'Visited',
+    wishlist: 'Wishlist',
+  },
   bucketList: {
     title: 'Bucket list',
     progress: '{{visitedCount}} of {{totalCount}} ticked off',
