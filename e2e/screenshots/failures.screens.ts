@@ -5,8 +5,8 @@ import { createPlace, createVisit } from '../../src/testing/factories';
 import { defineScreens } from '../support/catalog';
 import { getClockOffsetMs, MONDAY_EVENING } from '../support/datePlans';
 import { chooseFile, createFile } from '../support/files';
-import { getField, pressButton } from '../support/controls';
-import { openPlaceDetails } from '../support/places';
+import { pressButton } from '../support/controls';
+import { getField, openPlaceDetails } from '../support/places';
 import { createEmail } from '../support/seeds';
 
 const ballpark = createPlace({

@@ -71,6 +71,8 @@ export function IdeaResults({ header, center, criteria, onChangeCriteria }: Idea
       onPress={() => setOfferedIdeas(selectedCount > 0 ? selection.ideas : ideas)}
     />
   );
+  // Without ideas the note comes first, because it may be the reason that there are none.
+  const venueNote = <VenueNote status={status} onRetry={retry} />;
   const shuffleAction = {
     label: t('shuffle'),
     icon: 'shuffle',
@@ -85,6 +87,7 @@ export function IdeaResults({ header, center, criteria, onChangeCriteria }: Idea
     <Screen header={header} footer={ideas.length > 0 && planButton}>
       <UpcomingPlans />
       <CriteriaCard criteria={criteria} onChange={changeCriteria} />
+      {ideas.length === 0 && venueNote}
       {ideas.length === 0 && status !== 'loading' ? (
         <EmptyState
           isCompact
@@ -107,7 +110,7 @@ export function IdeaResults({ header, center, criteria, onChangeCriteria }: Idea
       {status === 'loading' && ideas.length < IDEA_COUNT && (
         <SkeletonRows rowCount={IDEA_COUNT - ideas.length} />
       )}
-      <VenueNote status={status} onRetry={retry} />
+      {ideas.length > 0 && venueNote}
       {venueSheet && (
         <VenueSheet
           venue={venueSheet.idea.place}
