@@ -14,7 +14,11 @@ export function FakeMapView({ ref, initialRegion, onRegionChange, ...props }: Ma
     animateToCenter: (center) => onRegionChange?.({ ...initialRegion, ...center }),
     fitToPoints: (points) => onRegionChange?.(getRegionAround(points)),
   }));
-  return <View aria-label={props.accessibilityLabel}>{props.children}</View>;
+  return (
+    <View aria-label={props.accessibilityLabel} style={props.style}>
+      {props.children}
+    </View>
+  );
 }
 
 export function FakeMapMarker({ id, accessibilityLabel, children, onPress }: MapMarkerProps) {

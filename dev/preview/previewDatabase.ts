@@ -3,6 +3,7 @@ import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { migrateDatabase, type AppDatabase } from '../../src/db/database';
+import { previewOptions } from './options';
 import { readDatabaseFile, writeDatabaseFile } from './storage';
 
 /** Opens the scenario's SQLite file in memory, and saves it after each task that writes to it. */
@@ -30,7 +31,7 @@ export async function openPreviewDatabase() {
   }
 
   function queueSaveIfWriting(query: string) {
-    if (isSaveQueued || /^\s*select/i.test(query)) return;
+    if (isSaveQueued || previewOptions.isProfiling || /^\s*select/i.test(query)) return;
     isSaveQueued = true;
     lastSave = lastSave.then(saveFile);
   }

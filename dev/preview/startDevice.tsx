@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import type { Adapters } from '../../src/adapters/types';
 import { App } from '../../src/App';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { FakeMapMarker, FakeMapView } from '../fakes/fakeViews';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { createControls } from './controls';
@@ -29,8 +30,8 @@ export async function startDevice(): Promise<void> {
     secureStore: createPersistentStorage('secure'),
     files: { ...services.files, ...browserFiles },
     isMapAvailable: previewOptions.isMapAvailable ?? true,
-    MapView: PreviewMapView,
-    MapMarker: PreviewMapMarker,
+    MapView: previewOptions.isProfiling ? FakeMapView : PreviewMapView,
+    MapMarker: previewOptions.isProfiling ? FakeMapMarker : PreviewMapMarker,
     DatePicker: BrowserDatePicker,
   };
   await seedScenario(adapters);
