@@ -8,7 +8,7 @@ import type { DatePickerProps } from '../../src/adapters/types';
 /** Tests call `fireEvent(map, 'longPress', coordinates)`, which reaches the `onLongPress` prop. */
 export function FakeMapView({ ref, initialRegion, onRegionChange, ...props }: MapViewProps) {
   const reportInitialRegion = useEffectEvent(() => onRegionChange?.(initialRegion));
-  useEffect(() => reportInitialRegion(), []);
+  useEffect(() => void reportInitialRegion(), []);
   useImperativeHandle(ref, () => ({
     animateToRegion: (region) => onRegionChange?.(region),
     animateToCenter: (center) => onRegionChange?.({ ...initialRegion, ...center }),

@@ -12,6 +12,7 @@ import { RankingsScreen } from '../screens/ranking/RankingsScreen';
 import { TripsScreen } from '../screens/trips/TripsScreen';
 import { spacing, typography } from '../styles/tokens';
 import type { TabParamList } from './routes';
+import { TabStoreProvider } from './TabStoreProvider';
 
 const TAB_BAR_HEIGHT = 58;
 const TAB_LABEL_FONT_SIZE = 11;
@@ -35,6 +36,9 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator
+      screenLayout={({ route, children }) => (
+        <TabStoreProvider routeKey={route.key}>{children}</TabStoreProvider>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),

@@ -1,5 +1,6 @@
 import { createPlace } from '../../testing/factories';
 import { KM_PER_LATITUDE_DEGREE } from '../geo/coordinates';
+import { DuplicateIndex } from '../places/DuplicateIndex';
 import { listDateCandidates, pickDateIdeas } from './suggestDateIdeas';
 
 const CENTER = { lat: 38.9, lon: -77.03 };
@@ -24,7 +25,14 @@ const createMany = (count, create) =>
 const createWish = (name) => createPlaceAt(name, 2);
 
 function suggestIdeas({ places = [], partnerPlaces = [], venues = [] }, shuffleCount = 0) {
-  const sources = { places, partnerPlaces, venues, getScore: (place) => place.score };
+  const index = new DuplicateIndex(places);
+  const sources = {
+    places,
+    partnerPlaces,
+    venues,
+    getScore: (place) => place.score,
+    findOwnPlace: (candidate) => index.find(candidate),
+  };
   return pickDateIdeas(listDateCandidates(sources, CENTER, CRITERIA), shuffleCount);
 }
 

@@ -1,7 +1,6 @@
-import { getDistanceKm, type Coordinates } from '../geo/coordinates';
+import { getDistanceKm, KM_PER_LATITUDE_DEGREE, type Coordinates } from '../geo/coordinates';
 import type { Place, PlaceFields } from '../model/place';
 import { MIN_FAVORITE_SCORE } from '../model/ranking';
-import { DuplicateIndex } from '../places/DuplicateIndex';
 import { getDateCategories, type DateCriteria } from './criteria';
 
 export const IDEA_COUNT = 5;
@@ -32,6 +31,8 @@ export interface DateCandidates {
 export interface DateSources {
   places: readonly Place[];
   getScore: (place: Place) => number | undefined;
+  /** Returns the item of `places` that is the same place as `candidate`. */
+  findOwnPlace: (candidate: PlaceFields) => Place | undefined;
   partnerPlaces: readonly Place[];
   venues: readonly NearbyVenue[];
 }
@@ -47,9 +48,11 @@ function listNearby<Item extends PlaceFields>(
   criteria: DateCriteria,
 ): Nearby<Item>[] {
   const categories = getDateCategories(criteria);
+  const south = center.lat - criteria.radiusKm / KM_PER_LATITUDE_DEGREE;
+  const north = center.lat + criteria.radiusKm / KM_PER_LATITUDE_DEGREE;
   const nearby: Nearby<Item>[] = [];
   for (const place of items) {
-    if (!categories.includes(place.category)) continue;
+    if (place.lat < south || place.lat > north || !categories.includes(place.category)) continue;
     const distanceKm = getDistanceKm(center, place);
     if (distanceKm <= criteria.radiusKm) nearby.push({ place, distanceKm });
   }
@@ -57,42 +60,43 @@ function listNearby<Item extends PlaceFields>(
 }
 
 function listFavorites(nearby: Nearby<Place>[], getScore: DateSources['getScore']): DateIdea[] {
-  return nearby
-    .map((item) => ({ ...item, reason: 'favorite' as const, score: getScore(item.place) ?? 0 }))
-    .filter(({ score }) => score >= MIN_FAVORITE_SCORE)
-    .sort((first, second) => second.score - first.score);
+  const favorites = [];
+  for (const { place, distanceKm } of nearby) {
+    const score = place.status === 'visited' ? (getScore(place) ?? 0) : 0;
+    if (score >= MIN_FAVORITE_SCORE)
+      favorites.push({ place, distanceKm, reason: 'favorite' as const, score });
+  }
+  return favorites.sort((first, second) => second.score - first.score);
 }
 
-function listWishlistIdeas(nearby: Nearby<Place>[], partnerNearby: Nearby<Place>[]): DateIdea[] {
-  const ownWishlist = nearby
+/** Lists the places on both wishlists first, and each group nearest first. */
+function listWishlistIdeas(
+  nearby: Nearby<Place>[],
+  sharedPlaces: ReadonlySet<Place | undefined>,
+): DateIdea[] {
+  const ideas = nearby
     .filter(({ place }) => place.status === 'wishlist')
-    .sort((first, second) => first.distanceKm - second.distanceKm);
-  const ownIndex = new DuplicateIndex(ownWishlist.map(({ place }) => place));
-  const sharedPlaces = new Set(
-    partnerNearby
-      .filter(({ place }) => place.status === 'wishlist')
-      .map(({ place }) => ownIndex.find(place)),
-  );
+    .sort((first, second) => first.distanceKm - second.distanceKm)
+    .map(({ place, distanceKm }): DateIdea => ({
+      place,
+      distanceKm,
+      reason: sharedPlaces.has(place) ? 'bothWishlists' : 'wishlist',
+    }));
   return [
-    ...ownWishlist
-      .filter(({ place }) => sharedPlaces.has(place))
-      .map((item) => ({ ...item, reason: 'bothWishlists' as const })),
-    ...ownWishlist
-      .filter(({ place }) => !sharedPlaces.has(place))
-      .map((item) => ({ ...item, reason: 'wishlist' as const })),
+    ...ideas.filter(({ reason }) => reason === 'bothWishlists'),
+    ...ideas.filter(({ reason }) => reason === 'wishlist'),
   ];
 }
 
 /** A venue that is in the atlas is never new here, whatever category or score the user gave it. */
 function listUnsavedVenues(
-  { venues, places }: DateSources,
+  { venues, findOwnPlace }: DateSources,
   center: Coordinates,
   criteria: DateCriteria,
 ): DateIdea[] {
-  const savedIndex = new DuplicateIndex(places);
   return venues.flatMap(({ fields, closesAt }) =>
     listNearby([fields], center, criteria)
-      .filter(({ place }) => !savedIndex.find(place))
+      .filter(({ place }) => !findOwnPlace(place))
       .map((item) => ({ ...item, reason: 'placeData' as const, closesAt })),
   );
 }
@@ -102,15 +106,15 @@ export function listDateCandidates(
   center: Coordinates,
   criteria: DateCriteria,
 ): DateCandidates {
-  const { places, getScore, partnerPlaces } = sources;
+  const { places, getScore, findOwnPlace, partnerPlaces } = sources;
   const nearby = listNearby(places, center, criteria);
+  const sharedPlaces = listNearby(partnerPlaces, center, criteria)
+    .filter(({ place }) => place.status === 'wishlist')
+    .map(({ place }) => findOwnPlace(place));
   return {
-    favorites: listFavorites(
-      nearby.filter(({ place }) => place.status === 'visited'),
-      getScore,
-    ),
+    favorites: listFavorites(nearby, getScore),
     unvisited: [
-      ...listWishlistIdeas(nearby, listNearby(partnerPlaces, center, criteria)),
+      ...listWishlistIdeas(nearby, new Set(sharedPlaces)),
       ...listUnsavedVenues(sources, center, criteria),
     ],
   };

@@ -6,12 +6,13 @@ export type JournalRow = Visit | string;
 /** `visits` must be in date order. */
 export function insertMonthHeadings(visits: readonly Visit[]): JournalRow[] {
   const rows: JournalRow[] = [];
-  let previousMonth;
+  let month: string | undefined;
   for (const visit of visits) {
-    const month = `${visit.date.slice(0, 'YYYY-MM'.length)}-01`;
-    if (month !== previousMonth) rows.push(month);
+    if (month === undefined || !visit.date.startsWith(month)) {
+      month = visit.date.slice(0, 'YYYY-MM'.length);
+      rows.push(`${month}-01`);
+    }
     rows.push(visit);
-    previousMonth = month;
   }
   return rows;
 }

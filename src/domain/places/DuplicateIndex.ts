@@ -9,7 +9,6 @@ import { normalizeText } from '../text/normalizeText';
 
 const DUPLICATE_RADIUS_KM = 0.075;
 const CELL_DEGREES = DUPLICATE_RADIUS_KM / KM_PER_LATITUDE_DEGREE;
-const MAX_COLUMN_COUNT = Math.ceil(360 / CELL_DEGREES);
 const NEIGHBOR_OFFSETS = [0, -1, 1];
 
 /** A saved place, a draft or an imported row. `lat` and `lon` are null without a location. */
@@ -36,15 +35,6 @@ function haveDifferentCids(first: PlaceIdentity, second: PlaceIdentity): boolean
   return !cids.includes(null) && cids[0] !== cids[1];
 }
 
-/** Rows have fewer columns towards the poles, so that no cell is narrower than the radius. */
-function getCellKey({ lat, lon }: Coordinates, rowOffset = 0, columnOffset = 0): number {
-  const row = Math.floor(lat / CELL_DEGREES) + rowOffset;
-  const polewardScale = getLongitudeScale((Math.abs(row) + 2) * CELL_DEGREES);
-  const columnCount = Math.max(1, Math.floor((360 * polewardScale) / CELL_DEGREES));
-  const column = Math.floor(((lon + 180) / 360) * columnCount) + columnOffset;
-  return row * MAX_COLUMN_COUNT + ((column + columnCount) % columnCount);
-}
-
 /** Groups `items` by key on the first look-up, and catches up with later items on each one. */
 function createLazyLookup<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key | null) {
   const itemsByKey = new Map<Key | null, Item[]>();
@@ -64,6 +54,30 @@ function createLazyLookup<Item, Key>(items: readonly Item[], getKey: (item: Item
   };
 }
 
+function getRow(lat: number): number {
+  return Math.floor(lat / CELL_DEGREES);
+}
+
+/**
+ * Returns a function that lists the items of one grid row in the cells around a longitude. Rows have
+ * fewer columns towards the poles, so that no cell is narrower than the radius.
+ */
+function createRowLookup<Item extends PlaceIdentity>(rowItems: readonly Item[], row: number) {
+  const polewardScale = getLongitudeScale((Math.abs(row) + 2) * CELL_DEGREES);
+  const columnCount = Math.max(1, Math.floor((360 * polewardScale) / CELL_DEGREES));
+  const getColumn = (lon: number) => Math.floor(((lon + 180) / 360) * columnCount) % columnCount;
+  const getByColumn = createLazyLookup(rowItems, ({ lon }) =>
+    lon === null ? null : getColumn(lon),
+  );
+  return (lon: number): readonly Item[] => {
+    const column = getColumn(lon);
+    return getByColumn(column).concat(
+      getByColumn((column + columnCount - 1) % columnCount),
+      getByColumn((column + 1) % columnCount),
+    );
+  };
+}
+
 /**
  * Finds the item that is the same place as a candidate: the same `externalId` or Google place, or
  * the same normalised name within 75 m. A candidate without coordinates matches by name and address.
@@ -74,9 +88,11 @@ export class DuplicateIndex<Item extends PlaceIdentity> {
   private readonly getByCid = createLazyLookup(this.items, getCid);
   private readonly getByName = createLazyLookup(this.items, (item) => normalizeName(item.name));
   private readonly getByNameAndAddress = createLazyLookup(this.items, getNameAndAddressKey);
-  private readonly getByCell = createLazyLookup(this.items, (item) =>
-    hasCoordinates(item) ? getCellKey(item) : null,
+  private readonly getByRow = createLazyLookup(this.items, ({ lat }) =>
+    lat === null ? null : getRow(lat),
   );
+  /** A row is divided into columns when a look-up first reaches it. */
+  private readonly rowLookups = new Map<number, (lon: number) => readonly Item[]>();
 
   constructor(items: Iterable<Item> = []) {
     for (const item of items) this.add(item);
@@ -103,14 +119,19 @@ export class DuplicateIndex<Item extends PlaceIdentity> {
       !(candidate.isApproximate && haveDifferentCids(item, candidate));
 
     for (const rowOffset of NEIGHBOR_OFFSETS) {
-      for (const columnOffset of NEIGHBOR_OFFSETS) {
-        const item = this.getByCell(getCellKey(candidate, rowOffset, columnOffset)).find(
-          isDuplicate,
-        );
-        if (item) return item;
-      }
+      const row = getRow(candidate.lat) + rowOffset;
+      const item = this.listItemsAround(row, candidate.lon).find(isDuplicate);
+      if (item) return item;
     }
     return undefined;
+  }
+
+  private listItemsAround(row: number, lon: number): readonly Item[] {
+    const rowItems = this.getByRow(row);
+    if (rowItems.length === 0) return rowItems;
+    const lookup = this.rowLookups.get(row) ?? createRowLookup(rowItems, row);
+    this.rowLookups.set(row, lookup);
+    return lookup(lon);
   }
 
   private findByName(candidate: PlaceIdentity): Item | undefined {

@@ -1,6 +1,6 @@
 import type { Place } from '../model/place';
 import { countValues } from './placeFilter';
-import { sortPlaces } from './sortPlaces';
+import { createDistanceSort } from './sortPlaces';
 
 /** Outlying places would zoom the map out until the center shows only clusters. */
 const MAX_HOME_PLACE_COUNT = 24;
@@ -22,5 +22,5 @@ export function listHomePlaces(places: readonly Place[]): Place[] {
     lat: getMedian(cityPlaces.map(({ lat }) => lat)),
     lon: getMedian(cityPlaces.map(({ lon }) => lon)),
   };
-  return sortPlaces(cityPlaces, 'distance', center).slice(0, MAX_HOME_PLACE_COUNT);
+  return createDistanceSort(center)(cityPlaces).slice(0, MAX_HOME_PLACE_COUNT);
 }

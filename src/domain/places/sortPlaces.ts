@@ -1,38 +1,23 @@
 import { type Coordinates, getDistanceKm } from '../geo/coordinates';
+import { createIncrementalSort } from '../lists/sortByKey';
 import type { Place } from '../model/place';
 import { normalizeText } from '../text/normalizeText';
 
 export const PLACE_SORT_ORDERS = ['date', 'name', 'distance'] as const;
 export type PlaceSortOrder = (typeof PLACE_SORT_ORDERS)[number];
 
-// Intl.Collator calls into native code for each comparison on Hermes, so names sort by a cached key.
-const nameKeys = new WeakMap<Place, string>();
+// Each function returns a sort that handles one edit without sorting again.
 
-function getNameKey(place: Place): string {
-  const key = nameKeys.get(place) ?? normalizeText(place.name);
-  nameKeys.set(place, key);
-  return key;
+export function createNewestFirstSort(): (places: readonly Place[]) => readonly Place[] {
+  const sortOldestFirst = createIncrementalSort((place: Place) => place.createdAt);
+  return (places) => sortOldestFirst(places).reverse();
 }
 
-function sortByKey(places: readonly Place[], getKey: (place: Place) => string | number): Place[] {
-  return places
-    .map((place) => ({ place, key: getKey(place) }))
-    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
-    .map(({ place }) => place);
+/** Compares normalized names, because Intl.Collator calls native code for each comparison on Hermes. */
+export function createNameSort() {
+  return createIncrementalSort((place: Place) => normalizeText(place.name));
 }
 
-/** Sorts newest first, by name, or nearest to `origin` first. */
-export function sortPlaces(
-  places: readonly Place[],
-  order: PlaceSortOrder,
-  origin: Coordinates,
-): Place[] {
-  switch (order) {
-    case 'date':
-      return sortByKey(places, ({ createdAt }) => createdAt).reverse();
-    case 'name':
-      return sortByKey(places, getNameKey);
-    case 'distance':
-      return sortByKey(places, (place) => getDistanceKm(origin, place));
-  }
+export function createDistanceSort(origin: Coordinates) {
+  return createIncrementalSort((place: Place) => getDistanceKm(origin, place));
 }

@@ -1,3 +1,4 @@
+import { trimCommonEnds } from '../lists/trimCommonEnds';
 import type { Place } from '../model/place';
 import { normalizeText } from '../text/normalizeText';
 import {
@@ -7,20 +8,6 @@ import {
   type EntryScorer,
   type SearchEntry,
 } from './placeScoring';
-
-/** Returns both lists without the items that they share at their start and at their end. */
-function trimCommonEnds<Item>(first: readonly Item[], second: readonly Item[]): [Item[], Item[]] {
-  const maxCount = Math.min(first.length, second.length);
-  let start = 0;
-  while (start < maxCount && first[start] === second[start]) start++;
-  let firstEnd = first.length;
-  let secondEnd = second.length;
-  while (firstEnd > start && secondEnd > start && first[firstEnd - 1] === second[secondEnd - 1]) {
-    firstEnd--;
-    secondEnd--;
-  }
-  return [first.slice(start, firstEnd), second.slice(start, secondEnd)];
-}
 
 /**
  * Caches the normalized text of each place, which is the costly part of a search. A query scans

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListSheet } from '../../components/ListSheet';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import type { Place } from '../../domain/model/place';
-import { ListSheet } from './ListSheet';
 import { PlaceSummaryRow } from './PlaceSummaryRow';
 
 interface ClusterSheetProps {

@@ -23,12 +23,18 @@ export function FilterChips({ filter, onChange, variant }: FilterChipsProps) {
   const { t } = useTranslation(['map', 'common']);
   const hasPartner = useAppSelector((state) => selectPartner(state) !== null);
   const [sheet, setSheet] = useState<{ field: ValueField; isVisible: boolean } | null>(null);
+  const [openCount, setOpenCount] = useState(0);
   const change = (fields: MapFilter) => onChange({ ...filter, ...fields });
   const valueLabels = {
     category: filter.category && t(`common:categories.${filter.category}`),
     city: filter.city,
     tag: filter.tag,
   };
+
+  function openSheet(field: ValueField) {
+    setSheet({ field, isVisible: true });
+    setOpenCount(openCount + 1);
+  }
 
   return (
     <>
@@ -77,13 +83,14 @@ export function FilterChips({ filter, onChange, variant }: FilterChipsProps) {
               label={value ?? name}
               accessibilityLabel={value && t('filters.activeValue', { name, value })}
               isSelected={value !== undefined}
-              onPress={() => setSheet({ field, isVisible: true })}
+              onPress={() => openSheet(field)}
             />
           );
         })}
       </ChipRow>
       {sheet && (
         <FilterValueSheet
+          key={openCount}
           {...sheet}
           filter={filter}
           onSelect={(value) => change({ [sheet.field]: value })}

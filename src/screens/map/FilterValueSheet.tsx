@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ListSheet } from '../../components/ListSheet';
 import { SettingsRow } from '../../components/SettingsRow';
 import { CATEGORIES, type Place } from '../../domain/model/place';
 import { countValues, filterPlaces } from '../../domain/places/placeFilter';
@@ -9,7 +11,6 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPartnerPlaces, selectPlaces } from '../../store/places/placeSelectors';
 import { CATEGORY_ICONS } from '../../styles/categories';
 import { spacing } from '../../styles/tokens';
-import { ListSheet } from './ListSheet';
 import type { MapFilter } from './mapFilter';
 
 export const VALUE_FIELDS = ['category', 'city', 'tag'] as const;
@@ -26,18 +27,22 @@ interface FilterValueSheetProps {
   onClose: () => void;
 }
 
-function listValues(places: readonly Place[], field: ValueField): string[] {
-  return places.flatMap((place) => (field === 'tag' ? place.tags : place[field]));
+function listOptions(allPlaces: readonly Place[], filter: MapFilter, field: ValueField) {
+  const places = filterPlaces(allPlaces, { ...filter, [field]: undefined });
+  const values =
+    field === 'tag' ? places.flatMap(({ tags }) => tags) : places.map((place) => place[field]);
+  return [{ value: undefined, count: places.length }, ...countValues(values)];
 }
 
-/** Offers the values of `field` among the places that pass the rest of the filter. */
+/**
+ * Offers the values of `field` among the places that pass the rest of the filter. It counts them on
+ * mounting only, so give it a new `key` each time it opens.
+ */
 export function FilterValueSheet({ field, filter, onSelect, ...props }: FilterValueSheetProps) {
   const { t } = useTranslation(['map', 'common']);
   const { formatNumber } = useFormatters();
   const allPlaces = useAppSelector(filter.isPartnerOnly ? selectPartnerPlaces : selectPlaces);
-  const places = filterPlaces(allPlaces, { ...filter, [field]: undefined });
-  const anyOption = { value: undefined, count: places.length };
-  const options = [anyOption, ...countValues(listValues(places, field))];
+  const [options] = useState(() => listOptions(allPlaces, filter, field));
 
   function describeValue(value: string | undefined) {
     const category = field === 'category' && CATEGORIES.find((candidate) => candidate === value);

@@ -9,10 +9,8 @@ import { Notice } from '../../components/Notice';
 import { SearchField } from '../../components/search/SearchField';
 import type { Place } from '../../domain/model/place';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectNewestPartnerPlaces,
-  selectSharedWishlist,
-} from '../../store/partner/partnerSelectors';
+import { selectSharedWishlist } from '../../store/partner/partnerSelectors';
+import { selectNewestPartnerPlaces } from '../../store/places/placeSelectors';
 
 import { spacing } from '../../styles/tokens';
 import { applyListFilter, FILTER_NAMES, LIST_FILTERS, type FilterName } from './listFilters';

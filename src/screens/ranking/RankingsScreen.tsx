@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { ActionSheet } from '../../components/ActionSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +14,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectRankings } from '../../store/ranking/rankingSelectors';
 import { spacing } from '../../styles/tokens';
 import { CategoryTabs } from './CategoryTabs';
+import { LocalitySheet } from './LocalitySheet';
 import { RankedList } from './RankedList';
 import { TopTenShareSheet } from './TopTenShareSheet';
 import { UnrankedSection } from './UnrankedSection';
@@ -108,14 +108,11 @@ export function RankingsScreen({ navigation, route }: TabScreenProps<'Rankings'>
           />
         </ScrollView>
       )}
-      <ActionSheet
+      <LocalitySheet
         isVisible={openSheet === 'filter'}
-        title={t('cityFilter.title')}
-        options={[null, ...localities].map((option) => ({
-          label: option ?? t('cityFilter.allCities'),
-          isSelected: option === locality,
-          onPress: () => setLocality(option),
-        }))}
+        localities={localities}
+        value={locality}
+        onChange={setLocality}
         onClose={closeSheet}
       />
       <TopTenShareSheet

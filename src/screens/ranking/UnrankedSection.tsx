@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -35,7 +36,7 @@ export function UnrankedSection({
   );
 }
 
-export function UnrankedRow({ place }: { place: Place }) {
+export const UnrankedRow = memo(function UnrankedRow({ place }: { place: Place }) {
   const { t } = useTranslation('ranking');
   const navigation = useNavigation();
   return (
@@ -56,7 +57,7 @@ export function UnrankedRow({ place }: { place: Place }) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   section: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },

@@ -15,7 +15,7 @@ export function useCategoryRanking(category: Category) {
 
   const localities = useMemo(() => {
     const placesWithCity = allRanked.map(({ place }) => place).filter((place) => place.city);
-    return [...new Set(placesWithCity.map(formatLocality))].sort(new Intl.Collator().compare);
+    return [...new Set(placesWithCity.map(formatLocality))];
   }, [allRanked]);
 
   // The filter lapses in another category, and when its city's last place leaves the ranking.

@@ -4,7 +4,7 @@ import type { DateCriteria } from '../../domain/dateIdeas/criteria';
 import { listDateCandidates, type NearbyVenue } from '../../domain/dateIdeas/suggestDateIdeas';
 import type { Coordinates } from '../../domain/geo/coordinates';
 import { findRank } from '../../domain/ranking/rankings';
-import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
+import { selectOwnPlaceFinder, selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
 import { selectRankings } from '../ranking/rankingSelectors';
 import type { RootState } from '../types';
 
@@ -17,15 +17,17 @@ export interface DateSearch {
 export const selectDateCandidates = createSelector(
   [
     selectPlaces,
+    selectOwnPlaceFinder,
     selectPartnerPlaces,
     selectRankings,
     (state: RootState) => state.atlas.rankingEntry,
     (_state: RootState, search: DateSearch) => search,
   ],
-  (places, partnerPlaces, rankings, entriesById, { center, criteria, venues }) =>
+  (places, findOwnPlace, partnerPlaces, rankings, entriesById, { center, criteria, venues }) =>
     listDateCandidates(
       {
         places,
+        findOwnPlace,
         partnerPlaces,
         venues,
         getScore: ({ id }) => findRank(rankings, entriesById.get(id))?.score,

@@ -4,7 +4,8 @@ import { createTestStore } from '../../testing/createTestStore';
 import { createPlace } from '../../testing/factories';
 import { partnerRecordsChanged } from '../atlas/atlasReducer';
 import { commitChanges } from '../atlas/commitChanges';
-import { selectNewestPartnerPlaces, selectOwnRank, selectSharedWishlist } from './partnerSelectors';
+import { selectNewestPartnerPlaces } from '../places/placeSelectors';
+import { selectOwnRank, selectSharedWishlist } from './partnerSelectors';
 import { savePartnerPlace } from './partnerThunks';
 
 async function createStoreWithPartner(partnerPlaces: Place[], places: Place[] = []) {

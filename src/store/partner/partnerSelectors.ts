@@ -1,21 +1,14 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import type { Place } from '../../domain/model/place';
-import { DuplicateIndex } from '../../domain/places/DuplicateIndex';
-import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
+import {
+  selectNewestPartnerPlaces,
+  selectOwnPlaceFinder,
+  selectPartnerPlaceFinder,
+  type PlaceFinder,
+} from '../places/placeSelectors';
 import { selectRank } from '../ranking/rankingSelectors';
 import type { RootState } from '../types';
-
-type PlaceFinder = (otherPlace: Place) => Place | undefined;
-
-/** Results are kept per place, so one edit in the other atlas costs one look-up. */
-function createPlaceFinder(places: readonly Place[]): PlaceFinder {
-  const index = new DuplicateIndex(places);
-  return weakMapMemoize((otherPlace: Place) => index.find(otherPlace));
-}
-
-const selectOwnPlaceFinder = createSelector([selectPlaces], createPlaceFinder);
-const selectPartnerPlaceFinder = createSelector([selectPartnerPlaces], createPlaceFinder);
 
 /** The partner's record of the place that `ownPlace` describes. */
 export function selectPartnerCounterpart(state: RootState, ownPlace: Place): Place | undefined {
@@ -40,15 +33,6 @@ function areBothOnWishlist(partnerPlace: Place, findOwnPlace: PlaceFinder): bool
 export function selectIsOnBothWishlists(state: RootState, partnerPlace: Place): boolean {
   return areBothOnWishlist(partnerPlace, selectOwnPlaceFinder(state));
 }
-
-export const selectNewestPartnerPlaces = createSelector(
-  [selectPartnerPlaces],
-  (places): readonly Place[] =>
-    [...places].sort(
-      (first, second) =>
-        Number(first.createdAt < second.createdAt) - Number(first.createdAt > second.createdAt),
-    ),
-);
 
 /** The partner's places that are on both wishlists, newest first. */
 export const selectSharedWishlist = createSelector(

@@ -2,7 +2,6 @@ import type { Place, PlaceFields } from '../../domain/model/place';
 import { createDeletion, createUpsert, type RecordChange } from '../../domain/model/records';
 import { commitChanges } from '../atlas/commitChanges';
 import type { AppThunk } from '../types';
-import { selectVisitsByPlaceId } from '../visits/visitSelectors';
 import { previousNoteDeleted } from './previousNotesSlice';
 
 /** Gives `fields` an id and a creation time, without saving them. */
@@ -57,15 +56,16 @@ export function updatePlace(placeId: string, changedFields: Partial<PlaceFields>
 export function deletePlaces(placeIds: readonly string[]): AppThunk<RecordChange[]> {
   return (dispatch, getState) => {
     const state = getState();
-    const visitsByPlaceId = selectVisitsByPlaceId(state);
+    const deletedIds = new Set(placeIds);
     const undoChanges: RecordChange[] = [];
     for (const placeId of placeIds) {
       const place = state.atlas.place.get(placeId);
       const entry = state.atlas.rankingEntry.get(placeId);
       if (place) undoChanges.push(createUpsert('place', place));
       if (entry) undoChanges.push(createUpsert('rankingEntry', entry));
-      for (const visit of visitsByPlaceId.get(placeId) ?? [])
-        undoChanges.push(createUpsert('visit', visit));
+    }
+    for (const visit of state.atlas.visit.values()) {
+      if (deletedIds.has(visit.placeId)) undoChanges.push(createUpsert('visit', visit));
     }
     dispatch(commitChanges(undoChanges.map(({ type, id }) => createDeletion(type, id))));
     return undoChanges;

@@ -1,35 +1,28 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { createIncrementalSort, sortByKey } from '../../domain/lists/sortByKey';
 import type { Visit } from '../../domain/model/visit';
 import type { RootState } from '../types';
 
-const NO_VISITS: readonly Visit[] = [];
+const getSortKey = ({ date, id }: Visit) => date + id;
+const sortOldestFirst = createIncrementalSort(getSortKey);
 
-function compareNewestFirst(first: Visit, second: Visit): number {
-  if (first.date !== second.date) return first.date < second.date ? 1 : -1;
-  return first.id < second.id ? -1 : 1;
-}
-
-/** All visits, newest first. Another device may have deleted the place of a visit. */
-export const selectVisits = createSelector(
+const selectUnsortedVisits = createSelector(
   [(state: RootState) => state.atlas.visit],
-  (visitsById): readonly Visit[] => Array.from(visitsById.values()).sort(compareNewestFirst),
+  (visitsById): readonly Visit[] => Array.from(visitsById.values()),
 );
 
-export const selectVisitsByPlaceId = createSelector(
-  [selectVisits],
-  (visits): ReadonlyMap<string, readonly Visit[]> => {
-    const visitsByPlaceId = new Map<string, Visit[]>();
-    for (const visit of visits) {
-      const placeVisits = visitsByPlaceId.get(visit.placeId);
-      if (placeVisits) placeVisits.push(visit);
-      else visitsByPlaceId.set(visit.placeId, [visit]);
-    }
-    return visitsByPlaceId;
-  },
+/** All visits, newest first. Another device may have deleted the place of a visit. */
+export const selectVisits = createSelector([selectUnsortedVisits], (visits): readonly Visit[] =>
+  sortOldestFirst(visits).reverse(),
 );
 
 /** A place's visits, newest first. */
-export function selectPlaceVisits(state: RootState, placeId: string): readonly Visit[] {
-  return selectVisitsByPlaceId(state).get(placeId) ?? NO_VISITS;
-}
+export const selectPlaceVisits = createSelector(
+  [selectUnsortedVisits, (_state: RootState, placeId: string) => placeId],
+  (visits, placeId): readonly Visit[] =>
+    sortByKey(
+      visits.filter((visit) => visit.placeId === placeId),
+      getSortKey,
+    ).reverse(),
+);

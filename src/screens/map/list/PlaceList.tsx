@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,11 +11,10 @@ import { IconButton } from '../../../components/IconButton';
 import { useLocate } from '../../../components/map/useLocate';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { createDraftAt } from '../../../domain/places/createDraft';
-import { filterPlaces, isFilterActive } from '../../../domain/places/placeFilter';
-import { sortPlaces, type PlaceSortOrder } from '../../../domain/places/sortPlaces';
+import { isFilterActive } from '../../../domain/places/placeFilter';
+import type { PlaceSortOrder } from '../../../domain/places/sortPlaces';
 import { useAppSelector } from '../../../store/hooks';
 import { selectStartRegion } from '../../../store/map/mapSelectors';
-import { selectPartnerPlaces, selectPlaces } from '../../../store/places/placeSelectors';
 import { spacing } from '../../../styles/tokens';
 import type { MapFilter } from '../mapFilter';
 import { PlaceSummaryRow } from '../PlaceSummaryRow';
@@ -23,6 +22,7 @@ import { useOpenPlace } from '../useOpenPlace';
 import { BulkActions } from './BulkActions';
 import { ListPrompts } from './ListPrompts';
 import { ListToolbar, SelectionToolbar } from './toolbars';
+import { useListedPlaces } from './useListedPlaces';
 import { useSelection } from './useSelection';
 
 /** Lets the last row scroll clear of the floating buttons. */
@@ -46,11 +46,7 @@ export function PlaceList({ filter, onClearFilter, onShowMap }: PlaceListProps) 
   const mapCenter = useAppSelector(selectStartRegion);
   const origin = position ?? mapCenter;
   const [sortOrder, setSortOrder] = useState<PlaceSortOrder>('date');
-  const allPlaces = useAppSelector(filter.isPartnerOnly ? selectPartnerPlaces : selectPlaces);
-  const places = useMemo(
-    () => sortPlaces(filterPlaces(allPlaces, filter), sortOrder, origin),
-    [allPlaces, filter, sortOrder, origin],
-  );
+  const places = useListedPlaces(filter, sortOrder, origin);
   const isEditable = !filter.isPartnerOnly && places.length > 0;
   const selection = useSelection(places, isEditable);
 

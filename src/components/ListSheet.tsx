@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet } from '../../components/BottomSheet';
-import { spacing } from '../../styles/tokens';
+import { spacing } from '../styles/tokens';
+import { BottomSheet } from './BottomSheet';
 
 /** A longer list gets a sheet of full height and is virtualized. */
 const MAX_FITTED_ITEM_COUNT = 12;
