@@ -1,3 +1,25 @@
+CREATE TABLE `event_cache` (
+	`place_id` text PRIMARY KEY NOT NULL,
+	`venue_key` text NOT NULL,
+	`fetched_at` text NOT NULL,
+	`events` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `import_queue` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`data` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `import_queue_id_unique` ON `import_queue` (`id`);--> statement-breakpoint
+CREATE TABLE `staged_imports` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`import_batch_id` text NOT NULL,
+	`target` text NOT NULL,
+	`id` text NOT NULL,
+	`data` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `partner_records` (
 	`type` text NOT NULL,
 	`id` text NOT NULL,
