@@ -20,7 +20,8 @@ export const databaseUrl = Object.assign(
 /** Returns undefined, which selects Playwright's own browser, when no Chromium is installed. */
 export function findChromium(): string | undefined {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  return (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  return searchPath
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => path.join(directory, command)))
     .find((file) => existsSync(file));
