@@ -1,1 +1,0 @@
-ALTER TABLE "records" ADD COLUMN "place_ids" uuid[] DEFAULT '{}' NOT NULL;

@@ -1,1 +1,0 @@
-ALTER TABLE "users" ADD COLUMN "is_sharing_paused" boolean DEFAULT false NOT NULL;
