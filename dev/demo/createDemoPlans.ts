@@ -29,7 +29,10 @@ const TRIPS: DemoTrip[] = [
     origin: { name: 'Lisbon', lat: 38.7251, lon: -9.1498 },
     destination: { name: 'Seville', lat: 37.3828, lon: -5.9732 },
     weekOffset: 8,
-    placeNamesByDay: [['Pastelaria Andorinha', 'Torre del Alba', 'Bodega La Brisa'], []],
+    placeNamesByDay: [
+      ['Pastelaria Andorinha', 'Torre del Alba', 'Bodega La Brisa'],
+      ['Harbour Fish'],
+    ],
   },
   {
     type: 'day',
