@@ -17,10 +17,9 @@ function getNextUpdatedAt(
   return Math.max(change.restoredVersion?.updatedAt ?? now, (previous?.updatedAt ?? -1) + 1);
 }
 
-function isPrivateAfter({ record }: PlaceChange, previous: DeviceRecord | undefined): boolean {
-  // Only an edit of a live place publishes it; an undo or restore never overrides a retraction.
-  const isPrivateTombstone = previous?.record === null && previous.isPrivate;
-  return isPrivateTombstone || (record?.isPrivate ?? previous?.isPrivate ?? false);
+function isPrivateAfter(change: PlaceChange, previous: DeviceRecord | undefined): boolean {
+  if (previous?.isPrivate && !change.canPublish) return true;
+  return change.record?.isPrivate ?? false;
 }
 
 function getNextPlace(

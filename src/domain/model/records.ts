@@ -57,8 +57,16 @@ export interface RecordVersion {
   visibilityVersion: number;
 }
 
-/** A change made on this device. A restore passes the version that the record had in its backup. */
-export type LocalChange = RecordChange & { restoredVersion?: RecordVersion };
+/** A change made on this device. */
+export type LocalChange = RecordChange & {
+  /** The version that the record had in the backup that is being restored. */
+  restoredVersion?: RecordVersion;
+  /**
+   * Set for an edit of a place's current state. Any other write, such as an undo, may hold a copy from
+   * before a retraction, so it leaves a private place private.
+   */
+  canPublish?: boolean;
+};
 
 /** A record, tombstone or retraction as a device stores it. */
 export type StoredRecord<Type extends RecordType = RecordType> = RecordChange<Type> &

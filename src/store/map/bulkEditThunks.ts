@@ -1,6 +1,6 @@
 import type { Place, PlaceFields } from '../../domain/model/place';
 import type { RankingEntry } from '../../domain/model/ranking';
-import { createUpsert, type RecordChange } from '../../domain/model/records';
+import { createUpsert, type LocalChange } from '../../domain/model/records';
 import type { PlaceEdit } from '../../domain/places/bulkEdit';
 import { commitChanges } from '../atlas/commitChanges';
 import { updatePlaces } from '../places/placeThunks';
@@ -38,10 +38,13 @@ export function undoPlaceEdits(reversals: readonly Reversal[]): AppThunk {
   return (dispatch, getState) => {
     const { atlas } = getState();
     const changes = reversals.flatMap(
-      ({ placeId, previousFields, previousEntry }): RecordChange[] => {
+      ({ placeId, previousFields, previousEntry }): LocalChange[] => {
         const place = atlas.place.get(placeId);
         if (!place) return [];
-        const upsert = createUpsert('place', { ...place, ...previousFields });
+        const upsert = {
+          ...createUpsert('place', { ...place, ...previousFields }),
+          canPublish: true,
+        };
         return previousEntry && !atlas.rankingEntry.has(placeId)
           ? [upsert, createUpsert('rankingEntry', previousEntry)]
           : [upsert];

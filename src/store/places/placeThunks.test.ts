@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { createPlaceFields } from '../../domain/model/place';
+import { createUpsert } from '../../domain/model/records';
 import { createTestStore } from '../../testing/createTestStore';
 import { createPlace } from '../../testing/factories';
 import { commitChanges } from '../atlas/commitChanges';
@@ -80,4 +81,12 @@ it('restores the visit and rank when a deletion is undone', async () => {
   const { atlas } = getState();
   dispatch(commitChanges(dispatch(deletePlaces([placeId]))));
   expect(getState().atlas).toEqual(atlas);
+});
+
+it('keeps a place private when an undo writes a copy from before it became private', async () => {
+  const place = createPlace();
+  const { dispatch, getState } = await createTestStore({ places: [place] });
+  dispatch(updatePlace(place.id, { isPrivate: true }));
+  dispatch(commitChanges([createUpsert('place', place)]));
+  expect(selectPlace(getState(), place.id).isPrivate).toBe(true);
 });

@@ -1,5 +1,10 @@
 import type { Place, PlaceFields } from '../../domain/model/place';
-import { createDeletion, createUpsert, type RecordChange } from '../../domain/model/records';
+import {
+  createDeletion,
+  createUpsert,
+  type LocalChange,
+  type RecordChange,
+} from '../../domain/model/records';
 import { commitChanges } from '../atlas/commitChanges';
 import type { AppThunk } from '../types';
 import { previousNoteDeleted } from './previousNotesSlice';
@@ -31,14 +36,14 @@ export function updatePlaces(
 ): AppThunk {
   return (dispatch, getState) => {
     const { atlas } = getState();
-    const changes = placeIds.flatMap((placeId): RecordChange[] => {
+    const changes = placeIds.flatMap((placeId): LocalChange[] => {
       const place = atlas.place.get(placeId);
       if (!place) throw new Error(`Place ${placeId} does not exist.`);
       const updated = { ...place, ...getChangedFields(place) };
       const isUnranked =
         updated.category !== place.category ||
         (place.status === 'visited' && updated.status === 'wishlist');
-      const upsert = createUpsert('place', updated);
+      const upsert = { ...createUpsert('place', updated), canPublish: true };
       return isUnranked && atlas.rankingEntry.has(placeId)
         ? [upsert, createDeletion('rankingEntry', placeId)]
         : [upsert];
