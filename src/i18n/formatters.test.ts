@@ -37,3 +37,8 @@ it('formats an instant in the given time zone', () => {
 it('formats a wall-clock time with the clock of the locale', () => {
   expect(createFormatters('en-US', 'miles').formatClockTime('18:30')).toMatch(/^6:30\sPM$/);
 });
+
+it('pads the hour of an instant on a 24-hour clock', () => {
+  const { formatDate } = createFormatters('en-GB', 'km');
+  expect(formatDate('2027-01-17T00:00Z', 'time', 'UTC')).toBe('00:00');
+});

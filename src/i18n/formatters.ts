@@ -27,10 +27,8 @@ const DATE_STYLES = {
   month: { month: 'short' },
   /** 2 */
   day: { day: 'numeric' },
-  /** 13:05 */
+  /** 09:05, or 9:05 am */
   time: { hour: 'numeric', minute: '2-digit' },
-  /** 09:05 */
-  paddedTime: { hour: '2-digit', minute: '2-digit' },
   /** 13:05 BST */
   timeWithZone: { hour: 'numeric', minute: '2-digit', timeZoneName: 'short' },
   /** 2 Apr 2027, 13:05 */
@@ -52,6 +50,9 @@ export function createFormatters(locale: string, distanceUnit: DistanceUnit) {
     maximumFractionDigits: 1,
   });
   const { hour12 } = new Intl.DateTimeFormat(locale, DATE_STYLES.time).resolvedOptions();
+  const dateStyles = hour12
+    ? DATE_STYLES
+    : ({ ...DATE_STYLES, time: { hour: '2-digit', minute: '2-digit' } } as const);
   const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
 
   /**
@@ -65,7 +66,7 @@ export function createFormatters(locale: string, distanceUnit: DistanceUnit) {
   ): string {
     const key = `${style} ${timeZone}`;
     const format =
-      dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone });
+      dateFormats.get(key) ?? new Intl.DateTimeFormat(locale, { ...dateStyles[style], timeZone });
     dateFormats.set(key, format);
     return format.format(typeof date === 'string' ? parseISO(date) : date);
   }
@@ -99,8 +100,7 @@ export function createFormatters(locale: string, distanceUnit: DistanceUnit) {
   return {
     formatDate,
     /** Formats a wall-clock time, HH:mm, with the locale's 12- or 24-hour clock. */
-    formatClockTime: (time: string) =>
-      formatDate(`2000-01-01T${time}Z`, hour12 ? 'time' : 'paddedTime', 'UTC'),
+    formatClockTime: (time: string) => formatDate(`2000-01-01T${time}Z`, 'time', 'UTC'),
     formatDistance,
     formatDuration,
     formatNumber: (value: number) => numberFormat.format(value),
