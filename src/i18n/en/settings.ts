@@ -20,6 +20,7 @@ export const settings = {
     failed: { label: 'Can’t sync right now', description: 'Nothing is lost. Tap to try again.' },
     expired: { label: 'Sign in again', description: 'Your session has ended. Nothing is lost.' },
     pending: '{{count, number}} waiting',
+    pendingOverLimit: '{{count, number}}+ waiting',
     rejected_one:
       'The server refused 1 change. It’s safe on this phone, and editing it sends it again.',
     rejected_other:

@@ -6,6 +6,7 @@ import type { IconName } from '../../components/Icon';
 import { SettingsRow } from '../../components/SettingsRow';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSyncStatus, type SyncStatus } from '../../store/session/sessionSelectors';
+import { MAX_EXACT_PENDING_COUNT } from '../../store/session/sessionSlice';
 import { syncRequested } from '../../store/sync/openSyncSession';
 
 const STATUS_ICONS: Record<Exclude<SyncStatus, 'signedOut'>, IconName> = {
@@ -38,7 +39,11 @@ export function SyncStatusRow() {
         pendingCount > 0 ? (
           <Badge
             tone="accent"
-            label={t('sync.pending', { count: pendingCount })}
+            label={
+              pendingCount > MAX_EXACT_PENDING_COUNT
+                ? t('sync.pendingOverLimit', { count: MAX_EXACT_PENDING_COUNT })
+                : t('sync.pending', { count: pendingCount })
+            }
             style={{ maxWidth: '35%' }}
           />
         ) : undefined

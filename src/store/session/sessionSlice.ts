@@ -4,6 +4,9 @@ import type { OutboxCounts } from '../../db/outboxRepository';
 import type { Account, Partnership } from '../../domain/model/account';
 import { deviceDataErased } from '../atlas/atlasReducer';
 
+/** A count reads the whole outbox, so above this `pendingCount` only a sync counts again. */
+export const MAX_EXACT_PENDING_COUNT = 500;
+
 export interface SessionState extends OutboxCounts {
   /** `expired` means that the server refused the token; the user has to sign in again. */
   status: 'signedOut' | 'signedIn' | 'expired';

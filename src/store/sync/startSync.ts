@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../adapters/types';
 import { localChangesCommitted } from '../atlas/commitChanges';
 import { selectCanReachServer, selectIsSignedIn } from '../session/sessionSelectors';
-import { sessionChanged } from '../session/sessionSlice';
+import { MAX_EXACT_PENDING_COUNT, sessionChanged } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
 import { openSyncSession, syncRequested } from './openSyncSession';
 
@@ -20,13 +20,17 @@ export function startSync(): AppThunk<Unsubscribe> {
     }
 
     function updateOutboxCounts(): void {
-      if (selectIsSignedIn(getState()))
-        dispatch(sessionChanged(repositories.outbox.countRecords()));
+      const state = getState();
+      if (!selectIsSignedIn(state) || state.session.pendingCount > MAX_EXACT_PENDING_COUNT) return;
+      dispatch(sessionChanged(repositories.outbox.countRecords()));
     }
 
     const subscriptions = [
       listeners.startListening({ actionCreator: sessionChanged, effect: updateSession }),
-      listeners.startListening({ actionCreator: localChangesCommitted, effect: updateOutboxCounts }),
+      listeners.startListening({
+        actionCreator: localChangesCommitted,
+        effect: updateOutboxCounts,
+      }),
       adapters.appState.subscribe((isForeground) => {
         if (isForeground) dispatch(syncRequested());
       }),
