@@ -29,9 +29,9 @@ export function LocationSection({ place, isPartner = false, action }: LocationSe
   const { MapView, MapMarker, isMapAvailable } = useAdapters();
   const { name, lat, lon, category, status, address, isApproximate } = place;
   const coordinateText = [lat, lon].map((angle) => angle.toFixed(COORDINATE_DECIMALS)).join(', ');
-  const [firstLine, ...otherLines] = [address, formatLocality(place), coordinateText].filter(
-    Boolean,
-  );
+  const isCityInAddress = address?.includes(`, ${place.city}`) && place.city !== '';
+  const locality = isCityInAddress ? null : formatLocality(place);
+  const [firstLine, ...otherLines] = [address, locality, coordinateText].filter(Boolean);
 
   return (
     <>

@@ -39,7 +39,7 @@ export function useSuggestions(text: string, near: Coordinates | null = null): S
     () => searchTowns(text, { limit: TOWN_LIMIT, near, isTypoTolerant }),
     [text, near, isTypoTolerant],
   );
-  const worldResults = mergeWorldResults(towns, onlineResults, ownPlaces);
+  const worldResults = mergeWorldResults(towns, onlineResults, [...ownPlaces, ...partnerPlaces]);
   const hasVenues = worldResults.some(({ kind }) => kind === 'venue');
   return {
     ownPlaces,

@@ -8,6 +8,8 @@ const COLUMN_ALIASES = {
   lat: 'latitude, lat, latitud, latitudine, breitengrad, breite, breedtegraad, широта, 緯度, y',
   lon: `longitude, lon, lng, long, longitud, longitudine, längengrad, länge, lengtegraad, долгота,
     経度, x`,
+  southernLat: 'latitude s, lat s, latitude south',
+  westernLon: 'longitude w, lon w, lng w, long w, longitude west',
   coordinates: `coordinates, coords, lat lon, lat lng, lat long, latlng, latitude longitude, gps,
     gps coordinates, wkt, koordinaten, coordenadas, coordonnées, coordinate, plus code`,
   address: `address, full address, street address, street, adresse, dirección, indirizzo, endereço,
@@ -40,9 +42,12 @@ export type Column = keyof typeof COLUMN_ALIASES;
 /** The text of one record, by column. Blank values are absent. */
 export type RowValues = Partial<Record<Column, string>>;
 
-/** Ignores a unit such as "(WGS84)", and word separators, so that `userComment` is "user comment". */
+/** A remark in brackets, such as "(WGS84)", unless it is a hemisphere that changes the sign. */
+const HEADER_REMARK_PATTERN = /[([](?!°?\s*(?:S|W|[Ss]outh|[Ww]est)[)\]])[^()[\]]*[)\]]/g;
+
+/** Ignores remarks and word separators, so that `userComment` is "user comment". */
 function getHeaderKey(header: string): string {
-  return normalizeText(header.replace(/[([][^()[\]]*[)\]]/g, '')).replaceAll(' ', '');
+  return normalizeText(header.replace(HEADER_REMARK_PATTERN, '')).replaceAll(' ', '');
 }
 
 const aliasByKey = new Map(

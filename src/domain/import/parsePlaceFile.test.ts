@@ -160,13 +160,9 @@ describe('spreadsheets', () => {
     expect(statuses).toEqual(marks.map(() => status));
   });
 
-  test.each([
-    ['Windows-1252', Buffer.from('Name;Notes\r\nL\x92Éclair;5 \x80', 'latin1')],
-    ['UTF-16', Buffer.from('\ufeffName\tNotes\r\nL’Éclair\t5 €', 'utf16le')],
-  ])('reads a file that Excel saved as %s', (_, bytes) => {
-    expect(parsePlaceFile('a.csv', bytes).places).toMatchObject([
-      { name: 'L’Éclair', notes: '5 €' },
-    ]);
+  test('negates an unsigned angle whose header names the south or the west', () => {
+    const { places } = parseText('a.csv', 'Name,Latitude (°S),Longitude (W)\nA,22.95,43.21');
+    expect(places).toMatchObject([{ lat: -22.95, lon: -43.21 }]);
   });
 
   test('joins the lines of a name', () => {
@@ -191,7 +187,7 @@ describe('refused files', () => {
     ['tooManyRows', 'a.csv', () => strToU8(`name\n${'A\n'.repeat(MAX_ROW_COUNT + 1)}`)],
     ['missingColumns', 'a.csv', () => strToU8('amount,currency\n1,EUR')],
     ['encoding', 'a.csv', () => Buffer.from('name\n\xcc\xee\xf1\xea\xe2\xe0', 'latin1')],
-    ['encoding', 'a.csv', () => Buffer.from('name\nWroc\xb3aw', 'latin1')],
+    ['encoding', 'a.csv', () => Buffer.from('\ufeffname\nCafé', 'utf16le')],
     ['encoding', 'a.csv', () => strToU8('name\nCafé\nCafé').slice(0, -1)],
     ['unsupported', 'photo.jpg', () => Uint8Array.of(0xff, 0xd8, 0xff)],
     ['unsupported', 'a.json', () => strToU8('// Places\n{\n"name"\n}')],

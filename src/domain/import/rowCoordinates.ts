@@ -32,8 +32,14 @@ function parsePair(text: string): Coordinates | null {
   return pair ? { lat: parseAngle(pair[1]), lon: parseAngle(pair[2]) } : parseCoordinateText(text);
 }
 
+function addMinusSign(cell = ''): string {
+  return cell.replace(/^(?=[\d.,]+°?$)/, '-');
+}
+
 function findCoordinates(values: RowValues): Coordinates | null {
-  const { lat = '', lon = '', coordinates = '', location } = values;
+  const { coordinates = '', location } = values;
+  const lat = values.lat ?? addMinusSign(values.southernLat);
+  const lon = values.lon ?? addMinusSign(values.westernLon);
   if (VALUE_PATTERN.test(lat) || VALUE_PATTERN.test(lon))
     return { lat: parseAngle(lat), lon: parseAngle(lon) };
   const isOtherText = isLinkText(coordinates) || SHORT_PLUS_CODE_PATTERN.test(coordinates);
