@@ -53,6 +53,17 @@ export class PlaceSearchIndex {
     return matches.length > 0 ? matches : this.findBestMatches(createTypoScorer(query), limit);
   }
 
+  /** Returns every place that matches `text` as typed, for filtering a list. */
+  findAllMatches(text: string): ReadonlySet<Place> {
+    this.indexPendingPlaces();
+    const scoreEntry = createLiteralScorer(normalizeText(text));
+    const matches = new Set<Place>();
+    this.entries.forEach((entry) => {
+      if (scoreEntry(entry) !== null) matches.add(entry.place);
+    });
+    return matches;
+  }
+
   private findBestMatches(scoreEntry: EntryScorer, limit: number): Place[] {
     const matches: { place: Place; rank: number }[] = [];
     let rankToBeat = Infinity;

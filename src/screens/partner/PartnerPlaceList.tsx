@@ -11,7 +11,7 @@ import type { Place } from '../../domain/model/place';
 import { useAppSelector } from '../../store/hooks';
 import { selectSharedWishlist } from '../../store/partner/partnerSelectors';
 import { selectNewestPartnerPlaces } from '../../store/places/placeSelectors';
-
+import { selectPartnerSearchMatches } from '../../store/search/searchSelectors';
 import { spacing } from '../../styles/tokens';
 import { applyListFilter, FILTER_NAMES, LIST_FILTERS, type FilterName } from './listFilters';
 import { PartnerPlaceRow } from './PartnerPlaceRow';
@@ -29,10 +29,11 @@ export function PartnerPlaceList({ partnerName }: { partnerName: string }) {
   const query = useDeferredValue(searchText.trim());
   const sharedWishlist = useAppSelector(selectSharedWishlist);
   const allPlaces = useAppSelector(selectNewestPartnerPlaces);
+  const matches = useAppSelector((state) => selectPartnerSearchMatches(state, query));
   const candidates = filterName === 'both' ? sharedWishlist : allPlaces;
   const places = useMemo(
-    () => applyListFilter(candidates, filterName, query),
-    [candidates, filterName, query],
+    () => applyListFilter(candidates, filterName, matches),
+    [candidates, filterName, matches],
   );
 
   function showSharedWishlist() {

@@ -1,9 +1,6 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-
 import type { IconName } from '../../components/Icon';
 import type { Place } from '../../domain/model/place';
 import { filterPlaces, type PlaceFilter } from '../../domain/places/placeFilter';
-import { normalizeText } from '../../domain/text/normalizeText';
 
 export const FILTER_NAMES = ['all', 'wishlist', 'bucketList', 'visited', 'both'] as const;
 export type FilterName = (typeof FILTER_NAMES)[number];
@@ -17,18 +14,12 @@ export const LIST_FILTERS: Record<FilterName, { icon?: IconName; condition: Plac
   visited: { icon: 'checkmark-circle', condition: { status: 'visited' } },
 };
 
-const getSearchableText = weakMapMemoize((place: Place) =>
-  normalizeText([place.name, place.city, place.country, ...place.tags].join(' ')),
-);
-
-/** Keeps the places that pass the filter and contain every word of `query`. */
+/** Keeps the places that pass the filter and, during a search, are among its `matches`. */
 export function applyListFilter(
   places: readonly Place[],
   filterName: FilterName,
-  query: string,
+  matches: ReadonlySet<Place> | null,
 ): readonly Place[] {
-  const words = normalizeText(query).split(' ').filter(Boolean);
-  return filterPlaces(places, LIST_FILTERS[filterName].condition).filter((place) =>
-    words.every((word) => getSearchableText(place).includes(word)),
-  );
+  const candidates = matches ? places.filter((place) => matches.has(place)) : places;
+  return filterPlaces(candidates, LIST_FILTERS[filterName].condition);
 }

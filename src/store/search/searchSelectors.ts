@@ -2,6 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { Place } from '../../domain/model/place';
 import { PlaceSearchIndex } from '../../domain/search/PlaceSearchIndex';
+import { normalizeText } from '../../domain/text/normalizeText';
 import { selectPartnerPlaces, selectPlaces } from '../places/placeSelectors';
 import type { RootState } from '../types';
 
@@ -34,6 +35,17 @@ export const selectMatchingPartnerPlaces = createSearchSelector(
   partnerIndex,
   selectPartnerPlaces,
   PARTNER_RESULT_LIMIT,
+);
+
+/** All of the partner's places that match `text`, or null when it has no letter or digit. */
+export const selectPartnerSearchMatches = createSelector(
+  [selectPartnerPlaces, (_state: RootState, text: string) => text],
+  (places, text) => {
+    if (normalizeText(text) === '') return null;
+    partnerIndex.setPlaces(places);
+    return partnerIndex.findAllMatches(text);
+  },
+  MEMOIZE_LAST_CALL,
 );
 
 /** Indexes up to `maxCount` places ahead of the next search. Returns true when more remain. */
