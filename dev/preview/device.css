@@ -34,3 +34,12 @@ body {
   font-size: var(--font-size) !important;
   line-height: var(--line-height) !important;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. With `display: none`, its lists would measure rows of
+ * zero height and render all of them.
+ */
+.device div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
