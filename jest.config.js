@@ -19,6 +19,7 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: { '\\.mjs$': 'babel-jest' },
+  setupFilesAfterEnv: ['<rootDir>/src/testing/recordMapEquality.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`],
   testTimeout: 60_000,
 };

@@ -5,6 +5,7 @@ module.exports = {
   rootDir: '..',
   roots: ['<rootDir>/integration'],
   testEnvironment: 'node',
+  setupFilesAfterEnv: appConfig.setupFilesAfterEnv,
   transformIgnorePatterns: appConfig.transformIgnorePatterns,
   globalSetup: '<rootDir>/integration/support/startRealServer.js',
   globalTeardown: '<rootDir>/integration/support/stopRealServer.js',

@@ -1,5 +1,6 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
 
+import { RecordMap } from '../domain/model/RecordMap';
 import type { RecordByType, RecordType } from '../domain/model/records';
 
 /**
@@ -11,12 +12,6 @@ export function selectJsonArray(column: Column): SQL<string | null> {
 }
 
 /** Parses the result of `selectJsonArray`, which is null when no row matched. */
-export function parseRecordMap<Type extends RecordType>(
-  json: string | null | undefined,
-): Map<string, RecordByType[Type]> {
-  const recordsById = new Map<string, RecordByType[Type]>();
-  for (const record of JSON.parse(json ?? '[]') as RecordByType[Type][]) {
-    recordsById.set(record.id, record);
-  }
-  return recordsById;
+export function parseRecordMap<Type extends RecordType>(json: string | null | undefined) {
+  return new RecordMap(JSON.parse(json ?? '[]') as RecordByType[Type][]);
 }

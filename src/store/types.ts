@@ -1,4 +1,9 @@
-import type { ListenerMiddlewareInstance, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  ListenerMiddlewareInstance,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 
 import type { Adapters } from '../adapters/types';
 import type { ApiClient } from '../api/client';

@@ -1,6 +1,7 @@
 import type { DatePlan } from './datePlan';
 import type { Place } from './place';
 import type { Comparison, RankingEntry } from './ranking';
+import type { RecordMap } from './RecordMap';
 import type { Trip } from './trip';
 import type { Visit } from './visit';
 
@@ -46,7 +47,7 @@ export function createDeletion<Type extends RecordType>(
 export type PartnerRecordType = 'place' | 'rankingEntry';
 
 export type RecordMaps<Type extends RecordType = RecordType> = {
-  readonly [T in Type]: ReadonlyMap<string, RecordByType[T]>;
+  readonly [T in Type]: RecordMap<RecordByType[T]>;
 };
 
 /** What decides between two versions of one record. */

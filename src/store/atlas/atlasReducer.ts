@@ -1,7 +1,9 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import { RecordMap } from '../../domain/model/RecordMap';
 import type {
   PartnerRecordType,
+  RecordByType,
   RecordChange,
   RecordMaps,
   RecordType,
@@ -18,6 +20,7 @@ export const deviceDataErased = createAction('device/dataErased');
 
 /** The records, with the order of each category kept up to date beside them. */
 type AtlasState<Maps> = Maps & { readonly rankings: Rankings };
+type AnyRecord = RecordByType[RecordType];
 type PartnerMaps = RecordMaps<PartnerRecordType>;
 
 export function createAtlasState<Maps extends PartnerMaps>(records: Maps): AtlasState<Maps> {
@@ -25,15 +28,15 @@ export function createAtlasState<Maps extends PartnerMaps>(records: Maps): Atlas
 }
 
 const EMPTY_PARTNER_ATLAS = createAtlasState<PartnerMaps>({
-  place: new Map(),
-  rankingEntry: new Map(),
+  place: new RecordMap(),
+  rankingEntry: new RecordMap(),
 });
 const EMPTY_ATLAS: AtlasState<RecordMaps> = {
   ...EMPTY_PARTNER_ATLAS,
-  visit: new Map(),
-  comparison: new Map(),
-  datePlan: new Map(),
-  trip: new Map(),
+  visit: new RecordMap(),
+  comparison: new RecordMap(),
+  datePlan: new RecordMap(),
+  trip: new RecordMap(),
 };
 
 /** Copies only the maps that change. Immer would visit every record of a changed map. */
@@ -41,13 +44,16 @@ function applyChanges<Maps extends PartnerMaps & Partial<RecordMaps>>(
   atlas: AtlasState<Maps>,
   changes: readonly RecordChange[],
 ): AtlasState<Maps> {
-  const changedMaps: Partial<Record<RecordType, Map<string, unknown>>> = {};
+  const recordsByType = new Map<RecordType, Map<string, AnyRecord | null>>();
   for (const { type, id, record } of changes) {
-    const recordsById = (changedMaps[type] ??= new Map<string, unknown>(atlas[type]));
-    if (record) recordsById.set(id, record);
-    else recordsById.delete(id);
+    const recordsById = recordsByType.get(type) ?? new Map<string, AnyRecord | null>();
+    recordsByType.set(type, recordsById.set(id, record));
   }
-  const changed = { ...atlas, ...changedMaps };
+  let changed = atlas;
+  recordsByType.forEach((recordsById, type) => {
+    const records: RecordMap<AnyRecord> | undefined = atlas[type];
+    changed = { ...changed, [type]: records?.withChanges(recordsById) };
+  });
   const changedIds = new Set(changes.map(({ id }) => id));
   return { ...changed, rankings: updateRankings(atlas.rankings, atlas, changed, changedIds) };
 }

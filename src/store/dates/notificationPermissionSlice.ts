@@ -4,7 +4,7 @@ import type { PermissionStatus } from '../../adapters/types';
 
 export const notificationPermissionSlice = createSlice({
   name: 'notificationPermission',
-  initialState: 'undetermined' as PermissionStatus,
+  initialState: (): PermissionStatus => 'undetermined',
   reducers: {
     notificationPermissionRead: (_status, action: PayloadAction<PermissionStatus>) =>
       action.payload,

@@ -12,12 +12,8 @@ export const selectPlace = (state: RootState, placeId: string) => state.atlas.pl
 export const selectPartnerPlace = (state: RootState, placeId: string) =>
   state.partner.place.get(placeId);
 
-function listPlaces(placesById: ReadonlyMap<string, Place>): readonly Place[] {
-  return Array.from(placesById.values());
-}
-
-export const selectPlaces = createSelector([selectPlacesById], listPlaces);
-export const selectPartnerPlaces = createSelector([selectPartnerPlacesById], listPlaces);
+export const selectPlaces = (state: RootState) => state.atlas.place.toArray();
+export const selectPartnerPlaces = (state: RootState) => state.partner.place.toArray();
 
 export const selectNewestPlaces = createSelector([selectPlaces], createNewestFirstSort());
 export const selectNewestPartnerPlaces = createSelector(
