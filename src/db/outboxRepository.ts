@@ -1,16 +1,4 @@
-import {
-  and,
-  count,
-  eq,
-  gt,
-  isNotNull,
-  isNull,
-  not,
-  notExists,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, count, eq, gt, isNull, not, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { RecordType } from '../domain/model/records';
@@ -69,22 +57,38 @@ export function createOutboxRepository(database: AppDatabase) {
     .values({ type: sql.placeholder('type'), id: sql.placeholder('id') })
     .prepare();
 
+  const selectPending = database
+    .select({ sequence: outbox.sequence, row: records })
+    .from(outbox)
+    .innerJoin(records, isRecordOfOutboxRow)
+    .where(
+      and(
+        gt(outbox.sequence, sql.placeholder('afterSequence')),
+        isPushable,
+        isNull(outbox.rejectionMessage),
+      ),
+    )
+    .orderBy(outbox.sequence)
+    .limit(sql.placeholder('limit'))
+    .prepare();
+  const selectCounts = database
+    .select({ rowCount: count(), rejectedCount: count(outbox.rejectionMessage) })
+    .from(outbox)
+    // SQLite keeps the order of a cross join. It would otherwise scan every record.
+    .crossJoin(records)
+    .where(and(isRecordOfOutboxRow, isPushable))
+    .prepare();
+  const deleteSequences = database
+    .delete(outbox)
+    .where(sql`${outbox.sequence} in (select value from json_each(${sql.placeholder('json')}))`)
+    .prepare();
+
   function enqueueWhere(condition: SQL | undefined): void {
     const keys = database
       .select({ type: records.type, id: records.id })
       .from(records)
       .where(condition);
     database.run(sql`insert or replace into ${outbox} (type, id) ${keys.getSQL()}`);
-  }
-
-  function countWhere(condition: SQL): number {
-    const row = database
-      .select({ rowCount: count() })
-      .from(outbox)
-      .innerJoin(records, isRecordOfOutboxRow)
-      .where(and(isPushable, condition))
-      .get();
-    return row?.rowCount ?? 0;
   }
 
   return {
@@ -121,24 +125,13 @@ export function createOutboxRepository(database: AppDatabase) {
 
     /** Lists the oldest pushable records. */
     listPending(afterSequence: number, limit: number): PendingRecord[] {
-      return database
-        .select({ sequence: outbox.sequence, row: records })
-        .from(outbox)
-        .innerJoin(records, isRecordOfOutboxRow)
-        .where(and(gt(outbox.sequence, afterSequence), isPushable, isNull(outbox.rejectionMessage)))
-        .orderBy(outbox.sequence)
-        .limit(limit)
-        .all()
+      return selectPending
+        .all({ afterSequence, limit })
         .map(({ sequence, row }) => ({ sequence, stored: parseRecordRow(row) }));
     },
 
     acknowledge(sequences: number[]): void {
-      database
-        .delete(outbox)
-        .where(
-          sql`${outbox.sequence} in (select value from json_each(${JSON.stringify(sequences)}))`,
-        )
-        .run();
+      deleteSequences.run({ json: JSON.stringify(sequences) });
     },
 
     reject(sequence: number, rejectionMessage: string): void {
@@ -146,10 +139,8 @@ export function createOutboxRepository(database: AppDatabase) {
     },
 
     countRecords(): OutboxCounts {
-      return {
-        pendingCount: countWhere(isNull(outbox.rejectionMessage)),
-        rejectedCount: countWhere(isNotNull(outbox.rejectionMessage)),
-      };
+      const { rowCount = 0, rejectedCount = 0 } = selectCounts.get() ?? {};
+      return { pendingCount: rowCount - rejectedCount, rejectedCount };
     },
   };
 }

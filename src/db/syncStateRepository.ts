@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { AppDatabase } from './database';
 import { syncState } from './schema/sync';
 
@@ -14,10 +16,30 @@ const INITIAL_SYNC_STATE: SyncState = {
 
 export function createSyncStateRepository(database: AppDatabase) {
   const selectState = database.select().from(syncState).prepare();
+  const upsertProgress = database
+    .insert(syncState)
+    .values({
+      id: ROW_ID,
+      cursor: sql.placeholder('cursor'),
+      clockOffsetMs: sql.placeholder('clockOffsetMs'),
+    })
+    .onConflictDoUpdate({
+      target: syncState.id,
+      set: {
+        cursor: sql`coalesce(excluded.cursor, cursor)`,
+        clockOffsetMs: sql`excluded.clock_offset_ms`,
+      },
+    })
+    .prepare();
 
   return {
     getState(): SyncState {
       return selectState.get() ?? INITIAL_SYNC_STATE;
+    },
+
+    /** Saves what each sync response reports. A null `cursor` keeps the stored one. */
+    saveProgress(progress: Pick<SyncState, 'cursor' | 'clockOffsetMs'>): void {
+      upsertProgress.run(progress);
     },
 
     updateState(fields: Partial<SyncState>): void {

@@ -30,7 +30,7 @@ export function applyResponse(
       const merged = mergeRemoteRecord(repositories, decodeChange(change));
       if (merged) mergedChanges.push(merged);
     }
-    repositories.syncState.updateState({ clockOffsetMs, cursor });
+    repositories.syncState.saveProgress({ clockOffsetMs, cursor: cursor ?? null });
   });
   if (mergedChanges.length > 0) context.onRecordsMerged(mergedChanges);
 }

@@ -81,6 +81,7 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
     const request = {
       changes: batch.map(({ change }) => change),
       cursor: repositories.syncState.getState().cursor ?? undefined,
+      socketId: context.socketId,
     };
     const { rejected, superseded, cursor, serverTime } = await pushChanges(api, request, signal);
     applyResponse(context, { changes: superseded, cursor, serverTime }, () =>

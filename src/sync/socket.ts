@@ -9,6 +9,8 @@ export type SocketEvent =
 export interface LiveSocket {
   /** False when the socket is closed and will not reconnect by itself. */
   readonly active: boolean;
+  /** Undefined while the socket is not connected. */
+  readonly id?: string;
   on: (event: SocketEvent, listener: () => void) => unknown;
   connect: () => unknown;
   disconnect: () => unknown;

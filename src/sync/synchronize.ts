@@ -14,6 +14,7 @@ export function resetSyncProgress({ outbox, syncState }: Repositories): void {
 
 async function exchangeChanges(context: SyncContext): Promise<void> {
   await pushOutbox(context);
+  if (context.isUpToDate && context.repositories.outbox.countRecords().pendingCount === 0) return;
   await pullPages(context);
   // The first push may have restamped records, and the pull may have enqueued some.
   await pushOutbox(context);
@@ -27,6 +28,6 @@ export async function synchronize(context: SyncContext): Promise<void> {
     if (!hasApiStatus(error, STALE_EPOCH_STATUS) || context.signal.aborted) throw error;
     // The server's database was restored from a backup, so it may lack acknowledged records.
     context.repositories.runTransaction(() => resetSyncProgress(context.repositories));
-    await exchangeChanges(context);
+    await exchangeChanges({ ...context, isUpToDate: false });
   }
 }

@@ -11,6 +11,7 @@ import {
 } from './records.js';
 
 const MAX_PUSH_CHANGE_COUNT = 1000;
+const MAX_SOCKET_ID_LENGTH = 100;
 
 const updatedAtSchema = instantSchema.refine(
   (value) => Date.parse(value) >= 0,
@@ -60,6 +61,11 @@ export const pushRequestSchema = z
       .max(MAX_PUSH_CHANGE_COUNT, `A push holds at most ${MAX_PUSH_CHANGE_COUNT} changes`)
       .openapi({ items: { $ref: '#/components/schemas/Change' } }),
     cursor: z.string().optional(),
+    socketId: z
+      .string()
+      .max(MAX_SOCKET_ID_LENGTH)
+      .optional()
+      .openapi({ description: "The sender's socket, which gets no `sync:changed` for this push" }),
   })
   .openapi('PushRequest');
 

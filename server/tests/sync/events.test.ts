@@ -55,6 +55,16 @@ test('writes no place of any size to the attachment table', async () => {
   expect(await server.db.$count(socketIoAttachments)).toBe(0);
 });
 
+test("does not announce a push to the sender's own socket", async () => {
+  const { owner, partner } = await createConnectedPair();
+  const { socket, events, waitForEvent } = await connectSocket(server.url, owner.token);
+  await owner.post('/sync/push', { changes: [createPlaceChange()], socketId: socket.id });
+  // The partner's place marks the end of what the push could have caused.
+  await pushChanges(partner, [place]);
+  await waitForEvent('place:upsert', place);
+  expect(events.map(({ name }) => name)).toEqual(['place:upsert']);
+});
+
 test('sends no place to a former partner', async () => {
   const { owner, partner, partnerSocket } = await createConnectedPair();
   await owner.delete('/partner');

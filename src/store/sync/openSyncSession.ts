@@ -22,12 +22,15 @@ export function openSyncSession(token: string): AppThunk<Unsubscribe> {
     const { signal } = abortController;
     const socket = (adapters.connectSocket ?? connectSocketIo)(adapters.apiBaseUrl, token);
     let isAccountStale = true;
+    let isAtlasStale = true;
 
     const scheduler = createSyncScheduler(async () => {
       const shouldRefreshAccount = isAccountStale;
+      const isUpToDate = !isAtlasStale && socket.id !== undefined;
       isAccountStale = false;
+      isAtlasStale = false;
       try {
-        await dispatch(runSync(signal));
+        await dispatch(runSync(signal, { socketId: socket.id, isUpToDate }));
         if (shouldRefreshAccount) await dispatch(refreshAccount(signal));
         dispatch(
           sessionChanged({ syncOutcome: 'succeeded', ...repositories.outbox.countRecords() }),
@@ -37,21 +40,27 @@ export function openSyncSession(token: string): AppThunk<Unsubscribe> {
         if (signal.aborted) return false;
         if (!(error instanceof ApiError)) console.error('Sync failed on the device.', error);
         isAccountStale ||= shouldRefreshAccount;
+        isAtlasStale = true;
         dispatch(sessionChanged({ syncOutcome: 'failed', ...repositories.outbox.countRecords() }));
         return false;
       }
     });
 
-    function requestFullSync(): void {
-      isAccountStale = true;
+    function requestPull(): void {
+      isAtlasStale = true;
       scheduler.requestSync();
     }
 
-    for (const event of RECORD_EVENTS) socket.on(event, scheduler.requestSync);
+    function requestFullSync(): void {
+      isAccountStale = true;
+      requestPull();
+    }
+
+    for (const event of RECORD_EVENTS) socket.on(event, requestPull);
     socket.on('partner:state', requestFullSync);
     socket.on('connect', requestFullSync);
     // The server closes the sockets of a revoked session; the next request then reports it.
-    socket.on('disconnect', scheduler.requestSync);
+    socket.on('disconnect', requestPull);
 
     const pollTimer = setInterval(() => {
       // Socket.IO does not retry a handshake that the server refused, even for a passing fault.

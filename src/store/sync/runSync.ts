@@ -1,3 +1,4 @@
+import type { LiveConnection } from '../../sync/syncContext';
 import { synchronize } from '../../sync/synchronize';
 import {
   partnerRecordsChanged,
@@ -8,9 +9,13 @@ import { previousNotesLoaded } from '../places/previousNotesSlice';
 import type { AppThunk } from '../types';
 
 /** Runs one sync and mirrors what it commits in the store. */
-export function runSync(signal: AbortSignal): AppThunk<Promise<void>> {
+export function runSync(
+  signal: AbortSignal,
+  connection: LiveConnection = {},
+): AppThunk<Promise<void>> {
   return (dispatch, getState, { api, repositories, adapters }) =>
     synchronize({
+      ...connection,
       api,
       repositories,
       clock: adapters.clock,

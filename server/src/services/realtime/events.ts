@@ -36,9 +36,13 @@ export function emitRecordEvents(
   ownerId: string,
   partnerId: string | null,
   written: RecordVersion[],
+  senderSocketId?: string,
 ): void {
   if (written.length === 0) return;
-  sockets.to(getUserRoom(ownerId)).emit('sync:changed');
+  sockets
+    .to(getUserRoom(ownerId))
+    .except(senderSocketId ?? [])
+    .emit('sync:changed');
   if (partnerId === null) return;
 
   const partnerSockets = sockets.to(getUserRoom(partnerId));

@@ -67,7 +67,7 @@ export async function pushChanges(
   const result = await runInTransaction(db, (connection) =>
     storeVersions(connection, ownerId, pushed, request.cursor),
   );
-  emitRecordEvents(sockets, ownerId, result.partnerId, result.written);
+  emitRecordEvents(sockets, ownerId, result.partnerId, result.written, request.socketId);
   return {
     rejected: [...rejected, ...result.rejected],
     superseded: result.superseded.map(convertToChange),
